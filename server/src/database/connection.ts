@@ -1,0 +1,75 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { QueryTypes, Sequelize } from 'sequelize';
+import { OperatorError } from '../process.js';
+import { initializeModels } from './models/index.js';
+
+const POOL_SIZE = 10;
+const ACQUIRE_TIMEOUT_MS = 10_000;
+const CONNECT_TIMEOUT_MS = 5000;
+
+type BindParameters = Record<string, unknown>;
+
+// With this namespace, every query inside `runInTransaction` joins that transaction.
+const transactionStorage = new AsyncLocalStorage<Map<string, unknown>>();
+Sequelize.useCLS({
+  run: (callback: () => void) => transactionStorage.run(new Map(), callback),
+  bind: (callback: () => void) => AsyncLocalStorage.bind(callback),
+  get: (key: string) => transactionStorage.getStore()?.get(key),
+  set: (key: string, value: unknown) => transactionStorage.getStore()?.set(key, value),
+});
+
+let sequelize: Sequelize | undefined;
+
+export function createConnectionError(databaseUrl: string, cause: Error): OperatorError {
+  const { host, username } = new URL(databaseUrl);
+  return new OperatorError(
+    `Cannot connect to PostgreSQL at ${host} as "${username}" (${cause.message || 'connection refused'}). ` +
+      'Start PostgreSQL, or set DATABASE_URL in the environment or in server/.env.',
+  );
+}
+
+export async function connectDatabase(databaseUrl: string): Promise<void> {
+  sequelize = new Sequelize(databaseUrl, {
+    logging: false,
+    define: { underscored: true },
+    pool: { max: POOL_SIZE, acquire: ACQUIRE_TIMEOUT_MS },
+    dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
+  });
+  initializeModels(sequelize);
+  await sequelize.authenticate().catch((error: Error) => {
+    throw createConnectionError(databaseUrl, error);
+  });
+}
+
+export function getSequelize(): Sequelize {
+  if (!sequelize) {
+    throw new Error('connectDatabase() must be called before the first query');
+  }
+  return sequelize;
+}
+
+export function closeDatabase(): Promise<void> {
+  return getSequelize().close();
+}
+
+/** Runs `callback` in a new transaction, or in the current one if there is one. */
+export function runInTransaction<Result>(callback: () => Promise<Result>): Promise<Result> {
+  return transactionStorage.getStore()?.get('transaction')
+    ? callback()
+    : getSequelize().transaction(callback);
+}
+
+/** Runs SQL with `$name` bind parameters and returns its rows. */
+export function selectRows<Row extends object>(sql: string, bind?: BindParameters): Promise<Row[]> {
+  return getSequelize().query<Row>(sql, { bind, type: QueryTypes.SELECT });
+}
+
+/** Runs SQL with `$name` bind parameters and discards its result. */
+export async function executeStatement(sql: string, bind?: BindParameters): Promise<void> {
+  await getSequelize().query(sql, { bind });
+}
+
+/** Returns `value` as an SQL literal, for use inside Sequelize's `literal()`. */
+export function escapeValue(value: string | number | Date): string {
+  return getSequelize().escape(value);
+}

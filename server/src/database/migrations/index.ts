@@ -1,0 +1,14 @@
+import type { Sequelize } from 'sequelize';
+import type { RunnableMigration } from 'umzug';
+import { createAccounts } from './20270109-0100-create-accounts.js';
+import { createDomains } from './20270109-0110-create-domains.js';
+import { createSearchFunctions } from './20270109-0120-create-search-functions.js';
+import { createTasks } from './20270109-0130-create-tasks.js';
+
+// An explicit list, because a glob records different names for the .ts and the compiled .js files.
+export const migrations: RunnableMigration<Sequelize>[] = [
+  createAccounts,
+  createDomains,
+  createSearchFunctions,
+  createTasks,
+];

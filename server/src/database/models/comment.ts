@@ -1,0 +1,40 @@
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+
+export const COMMENT_PARENT_TYPES = ['task', 'ticket', 'process'] as const;
+export type CommentParentType = (typeof COMMENT_PARENT_TYPES)[number];
+
+export class Comment extends Model<InferAttributes<Comment>, InferCreationAttributes<Comment>> {
+  declare id: CreationOptional<string>;
+  declare domainId: string;
+  declare parentType: CommentParentType;
+  declare parentId: string;
+  declare authorId: string;
+  declare body: string;
+  declare internal: CreationOptional<boolean>;
+  declare createdAt: CreationOptional<Date>;
+}
+
+export type CommentRow = InferAttributes<Comment>;
+
+export function initializeComment(sequelize: Sequelize): void {
+  Comment.init(
+    {
+      id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+      domainId: DataTypes.UUID,
+      parentType: DataTypes.TEXT,
+      parentId: DataTypes.UUID,
+      authorId: DataTypes.UUID,
+      body: DataTypes.TEXT,
+      internal: { type: DataTypes.BOOLEAN, defaultValue: false },
+      createdAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'comments', updatedAt: false },
+  );
+}

@@ -1,0 +1,22 @@
+/** Input limits. `openapi.json` publishes them, and the app's copy is type-checked against it. */
+export const LIMITS = {
+  titleLength: 120,
+  domainNameMinLength: 2,
+  domainNameLength: 60,
+  fileNameLength: 255,
+  longTextLength: 10_000,
+  emailLength: 254,
+  passwordMinLength: 10,
+  passwordLength: 200,
+  inviteCodeLength: 8,
+  checklistItemCount: 100,
+  attachmentCount: 20,
+  attendeeCount: 500,
+  teamMemberCount: 2000,
+  templateFieldCount: 50,
+  templateStepCount: 20,
+  folderDepth: 20,
+  pageSize: 200,
+  jsonBodyBytes: 1_048_576,
+  fileSizeBytes: 26_214_400,
+} as const;

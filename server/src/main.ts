@@ -1,0 +1,21 @@
+import { loadEnvironment, parseConfig } from './config.js';
+import { closeDatabase, connectDatabase } from './database/connection.js';
+import { assertDatabaseMigrated } from './database/migrator.js';
+import { createLogger } from './logger.js';
+import { runMain, waitForShutdownSignal } from './process.js';
+import { startServer } from './server.js';
+
+runMain(async () => {
+  const config = parseConfig(loadEnvironment());
+  const logger = createLogger(config.logLevel);
+  await connectDatabase(config.databaseUrl);
+  await assertDatabaseMigrated();
+
+  const server = await startServer({ config, logger });
+  logger.info({ port: server.port }, 'Server listening');
+
+  const signal = await waitForShutdownSignal();
+  logger.info({ signal }, 'Server shutting down');
+  await server.stop();
+  await closeDatabase();
+});

@@ -1,0 +1,20 @@
+import type { ApiRouter } from './http/route.js';
+import { addAuthRoutes } from './modules/auth/auth.routes.js';
+import { addDomainRoutes } from './modules/domains/domains.routes.js';
+import { addHealthRoutes } from './modules/health/health.routes.js';
+import { addMemberRoutes } from './modules/members/members.routes.js';
+import { addTaskRoutes } from './modules/tasks/tasks.routes.js';
+import { addTeamRoutes } from './modules/teams/teams.routes.js';
+import { addUserRoutes } from './modules/users/users.routes.js';
+
+export function createApiRouter(): ApiRouter {
+  const router: ApiRouter = { routes: [] };
+  addHealthRoutes(router);
+  addAuthRoutes(router);
+  addUserRoutes(router);
+  addDomainRoutes(router);
+  addMemberRoutes(router);
+  addTeamRoutes(router);
+  addTaskRoutes(router);
+  return router;
+}

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createApp } from './app.js';
+import { OperatorError } from './process.js';
+import type { Services } from './services.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface RunningServer {
+  port: number;
+  /** Stops accepting connections, and resolves when the requests in progress have finished. */
+  stop: () => Promise<void>;
+}
+
+export async function listenOnPort(
+  listener: RequestListener,
+  port: number,
+  host?: string,
+): Promise<RunningServer> {
+  const httpServer = createServer(listener).listen(port, host);
+  await once(httpServer, 'listening').catch((error: Error) => {
+    throw new OperatorError(`Cannot listen on PORT ${port}: ${error.message}`);
+  });
+
+  async function stopServer(): Promise<void> {
+    const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await once(httpServer.close(), 'close');
+    clearTimeout(timeout);
+  }
+
+  return { port: (httpServer.address() as AddressInfo).port, stop: stopServer };
+}
+
+export function startServer(services: Services): Promise<RunningServer> {
+  return listenOnPort(createApp(services), services.config.port);
+}

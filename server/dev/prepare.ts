@@ -1,0 +1,25 @@
+import { closeDatabase, connectDatabase } from '../src/database/connection.js';
+import { migrateDatabase } from '../src/database/migrator.js';
+import { User } from '../src/database/models/user.js';
+import { runMain } from '../src/process.js';
+import {
+  createDatabaseIfMissing,
+  dropDisposableDatabase,
+  getDevelopmentDatabaseUrl,
+} from './databases.js';
+import { seedDemoData } from './demo/index.js';
+
+runMain(async () => {
+  const databaseUrl = getDevelopmentDatabaseUrl();
+  if (process.argv.includes('--reset')) {
+    await dropDisposableDatabase(databaseUrl);
+  }
+  await createDatabaseIfMissing(databaseUrl);
+  await connectDatabase(databaseUrl);
+  await migrateDatabase();
+  if ((await User.count()) === 0) {
+    await seedDemoData();
+    console.log('Created the demo data.');
+  }
+  await closeDatabase();
+});

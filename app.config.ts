@@ -1,0 +1,52 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import { version } from './package.json';
+
+const BRAND_COLOR = '#1D1283';
+const APPLICATION_ID = 'app.worklane.mobile';
+
+// Android limits AsyncStorage to 6 MB by default. The outbox needs room beside the query cache.
+const withLargerAsyncStorage: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const otherEntries = gradleConfig.modResults.filter(
+      (entry) => entry.type !== 'property' || entry.key !== key,
+    );
+    return {
+      ...gradleConfig,
+      modResults: [...otherEntries, { type: 'property', key, value: '64' }],
+    };
+  });
+
+const config: ExpoConfig = {
+  name: 'Worklane',
+  slug: 'worklane',
+  version,
+  scheme: 'worklane',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#FFFFFF',
+    },
+  },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+};
+
+export default withLargerAsyncStorage(config);

@@ -1,0 +1,28 @@
+export const auth = {
+  tagline: 'Your team’s working day,\nwherever it takes you.',
+  signIn: 'Sign in',
+  email: 'Work e-mail',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  emailInvalid: 'Enter your work e-mail address.',
+  passwordRequired: 'Enter your password.',
+  accountHint: 'Use the account from your company’s web platform.',
+  sessionExpired: 'Your session has expired. Sign in to carry on where you left off.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Saved copies of your data will be removed from this phone.',
+  signOutUnsent_one: 'One change has not been sent yet. It will be lost if you sign out now.',
+  signOutUnsent_other:
+    '{{count}} changes have not been sent yet. They will be lost if you sign out now.',
+  server: {
+    open: 'Use a company server',
+    current: 'Server: {{address}}',
+    title: 'Company server',
+    address: 'Server address',
+    placeholder: 'worklane.yourcompany.com',
+    hint: 'Your IT team can give you this address.',
+    connect: 'Connect',
+    useDefault: 'Use the standard server',
+  },
+};

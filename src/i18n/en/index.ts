@@ -1,0 +1,25 @@
+import { auth } from './auth';
+import { commentOperations, comments } from './comments';
+import { common } from './common';
+import { domains } from './domains';
+import { errors } from './errors';
+import { sync } from './sync';
+import { taskOperations, tasks } from './tasks';
+
+const operations = {
+  ...commentOperations,
+  ...taskOperations,
+};
+
+export type OperationName = keyof typeof operations;
+
+export const en = {
+  auth,
+  comments,
+  common,
+  domains,
+  errors,
+  operations,
+  sync,
+  tasks,
+};

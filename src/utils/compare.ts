@@ -1,0 +1,10 @@
+const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+/** Orders by code unit. That is chronological for ISO instants, and PostgreSQL's order for UUIDs. */
+export function compareStrings(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
+export function compareNames(left: string, right: string): number {
+  return nameCollator.compare(left, right);
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import { compareStrings } from '../utils/compare';
+import type { Page } from '../offline/query-cache';
+import type { ListDefinition } from './lists';
+import type { ApiRequest, Schemas } from './request';
+import type { DomainScope } from './scope';
+import type { Write } from './writes';
+
+export type Comment = Schemas['Comment'];
+
+interface NewComment extends Pick<Comment, 'parentType' | 'parentId' | 'body'> {
+  parentTitle: string;
+  buildCreateRequest: (input: Schemas['CreateCommentInput']) => ApiRequest<Comment>;
+}
+
+/** The server pages comments from the newest; screens show the loaded ones from the oldest. */
+export function defineCommentList(
+  parentId: string,
+  request: ApiRequest<Page<Comment>>,
+): ListDefinition<Comment> {
+  return {
+    resourceType: 'comment',
+    request,
+    where: { parentId },
+    compareRecords: (left, right) => compareStrings(left.createdAt, right.createdAt),
+  };
+}
+
+export function buildCommentCreate(
+  { userId }: DomainScope,
+  { parentType, parentId, parentTitle, body, buildCreateRequest }: NewComment,
+): Write<Comment> {
+  const id = randomUUID();
+  return {
+    op: 'comment.create',
+    effect: 'create',
+    title: body,
+    subtitle: parentTitle,
+    record: {
+      id,
+      parentType,
+      parentId,
+      body,
+      authorId: userId,
+      internal: false,
+      createdAt: new Date().toISOString(),
+    },
+    referencedIds: [parentId],
+    request: buildCreateRequest({ id, body }),
+  };
+}

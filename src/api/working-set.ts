@@ -1,0 +1,7 @@
+import type { DomainScope } from './scope';
+import { prefetchTasks } from './tasks/task-queries';
+
+/** Caches what the user is likely to need offline in a domain. */
+export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
+  await Promise.all([prefetchTasks(scope)]);
+}

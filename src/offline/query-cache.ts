@@ -1,0 +1,108 @@
+import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { HttpRequest, Identified, OutboxItem } from './outbox-item';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export type ListData<Item> = InfiniteData<Page<Item>>;
+
+interface ListIdentity {
+  request: HttpRequest;
+  /** Field values that every record of the list has, such as a comment's `parentId`. */
+  where?: object;
+}
+
+export function buildListKey(
+  domainId: string,
+  resourceType: string,
+  { request, where = {} }: ListIdentity,
+): QueryKey {
+  return [domainId, resourceType, 'list', where, request];
+}
+
+export function buildRecordKey(domainId: string, resourceType: string, recordId: string): QueryKey {
+  return [domainId, resourceType, 'record', recordId];
+}
+
+export function matchesFields(record: object, where: object = {}): boolean {
+  return Object.entries(where).every(([field, value]) => Reflect.get(record, field) === value);
+}
+
+function findListQueries(
+  queryClient: QueryClient,
+  domainId: string,
+  resourceType: string,
+): Query[] {
+  return queryClient.getQueryCache().findAll({ queryKey: [domainId, resourceType, 'list'] });
+}
+
+function findInList<Item extends Identified>(
+  data: ListData<Item> | undefined,
+  recordId: string,
+): Item | undefined {
+  return data?.pages.flatMap((page) => page.items).find((item) => item.id === recordId);
+}
+
+/** Returns the most recently fetched copy of a record in any cached list. */
+export function findListedRecord<Item extends Identified>(
+  queryClient: QueryClient,
+  domainId: string,
+  resourceType: string,
+  recordId: string,
+): { record: Item; updatedAt: number } | undefined {
+  const queries = findListQueries(queryClient, domainId, resourceType).sort(
+    (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+  );
+  for (const { queryKey, state } of queries) {
+    const record = findInList(queryClient.getQueryData<ListData<Item>>(queryKey), recordId);
+    if (record) {
+      return { record, updatedAt: state.dataUpdatedAt };
+    }
+  }
+  return undefined;
+}
+
+// The position within the list is irrelevant, because screens sort after applying the overlay.
+function replaceInList(
+  data: ListData<Identified>,
+  recordId: string,
+  record: Identified | undefined,
+): ListData<Identified> {
+  const isListed = findInList(data, recordId) !== undefined;
+  const pages = data.pages.map((page, pageIndex) => {
+    const items = page.items.flatMap((item) => (item.id === recordId ? (record ?? []) : item));
+    return { ...page, items: record && !isListed && pageIndex === 0 ? [...items, record] : items };
+  });
+  return { ...data, pages };
+}
+
+function isIdentified(response: unknown): response is Identified {
+  return typeof response === 'object' && response !== null && 'id' in response;
+}
+
+/** Writes a sent item's response into its record's query and its resource's cached lists. */
+export async function applyResponseToCache(
+  queryClient: QueryClient,
+  item: OutboxItem,
+  response: unknown,
+): Promise<void> {
+  const { domainId, resourceType } = item;
+  const record = item.effect !== 'delete' && isIdentified(response) ? response : undefined;
+  const recordId = record?.id ?? item.recordId;
+
+  // A fetch that started before the write would overwrite the response with older data.
+  await queryClient.cancelQueries({ queryKey: [domainId, resourceType] });
+
+  queryClient.setQueryData(buildRecordKey(domainId, resourceType, recordId), record ?? null);
+  for (const { queryKey, state } of findListQueries(queryClient, domainId, resourceType)) {
+    const [, , , where] = queryKey;
+    const listedRecord = record && matchesFields(record, where ?? {}) ? record : undefined;
+    queryClient.setQueryData<ListData<Identified>>(
+      queryKey,
+      (data) => data && replaceInList(data, recordId, listedRecord),
+      { updatedAt: state.dataUpdatedAt },
+    );
+  }
+}

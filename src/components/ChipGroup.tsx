@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Chip, type ChipPlacement } from './Chip';
+import type { IconName } from './Icon';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  count?: string;
+}
+
+interface ChipGroupProps<Value> {
+  options: ChipOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  placement: ChipPlacement;
+  /** Scrolls edge to edge in one line, as a list's filter bar. Otherwise the chips wrap. */
+  isScrollable?: boolean;
+}
+
+export function ChipGroup<Value extends string>({
+  options,
+  value,
+  onChange,
+  placement,
+  isScrollable,
+}: ChipGroupProps<Value>): ReactElement {
+  const chips = options.map(({ value: optionValue, ...chipProps }) => (
+    <Chip
+      key={optionValue}
+      {...chipProps}
+      placement={placement}
+      isSelected={optionValue === value}
+      onPress={() => onChange(optionValue)}
+    />
+  ));
+  if (!isScrollable) {
+    return (
+      <View role="radiogroup" style={styles.wrapping}>
+        {chips}
+      </View>
+    );
+  }
+  return (
+    <View role="radiogroup">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrolling}
+      >
+        {chips}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  scrolling: { gap: 6, paddingHorizontal: spacing.lg },
+});

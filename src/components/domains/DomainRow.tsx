@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Domain } from '../../api/domains';
+import { useDomainSelection } from '../../contexts/domain';
+import { Avatar } from '../Avatar';
+import { CheckMark } from '../CheckMark';
+import { ListRow } from '../lists/ListRow';
+
+interface DomainRowProps {
+  domain: Domain;
+  /** Called instead of switching when `domain` is already open. */
+  onPressCurrent: () => void;
+  control?: ReactNode;
+}
+
+export function DomainRow({ domain, onPressCurrent, control }: DomainRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { currentDomain, selectDomain } = useDomainSelection();
+  const isCurrent = domain.id === currentDomain?.id;
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isCurrent}
+      title={domain.name}
+      subtitle={t(`common.roles.${domain.role}`)}
+      leading={<Avatar name={domain.name} shape="square" />}
+      trailing={isCurrent && <CheckMark isChecked />}
+      control={control}
+      onPress={isCurrent ? onPressCurrent : () => selectDomain(domain.id)}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { Account } from '../api/account';
+import { AccountContext } from '../api/scope';
+import type { StoredSession } from '../api/session-storage';
+import { useStartupResult } from '../hooks/useStartupResult';
+import { CurrentUserContext, useSessionManager } from './session';
+
+/** Opens one user's stored data. Give it `key={session.accountKey}`, so that users share no state. */
+export function AccountProvider({
+  session,
+  children,
+}: PropsWithChildren<{ session: StoredSession }>): ReactElement | null {
+  const sessionManager = useSessionManager();
+  const { accountKey, user } = session;
+  const account = useMemo(
+    () => new Account(sessionManager, accountKey, user.id),
+    [sessionManager, accountKey, user.id],
+  );
+  const opening = useStartupResult(useCallback(() => account.open(), [account]));
+
+  useEffect(() => () => void account.close(), [account]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  if (!opening) {
+    return null;
+  }
+  return (
+    <AccountContext value={account}>
+      <CurrentUserContext value={user}>
+        <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
+      </CurrentUserContext>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { getDomainKeyPrefix } from '../api/account';
+import { useDomainScope } from '../api/scope';
+import { logFailure } from '../utils/app-error';
+
+/** Text state that survives leaving the screen and restarting the app. */
+export function useDraft(draftKey: string): [text: string, setText: (text: string) => void] {
+  const { account, domainId } = useDomainScope();
+  const storageKey = `${getDomainKeyPrefix(domainId)}drafts/${draftKey}`;
+  const [text, setText] = useState('');
+
+  useEffect(() => {
+    account.storage
+      .readValue<string>(storageKey)
+      .then((storedText = '') => setText((typedText) => typedText || storedText), logFailure);
+  }, [account, storageKey]);
+
+  function saveText(newText: string): void {
+    setText(newText);
+    const write = newText
+      ? account.storage.writeValue(storageKey, newText)
+      : account.storage.removeValue(storageKey);
+    write.catch(logFailure);
+  }
+
+  return [text, saveText];
+}

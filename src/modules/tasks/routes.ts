@@ -1,0 +1,5 @@
+export type TaskRoutes = {
+  TaskDetail: { taskId: string };
+  /** Edits `taskId`, or creates a task, for `assigneeId` if that is given. */
+  TaskForm: { taskId?: string; assigneeId?: string };
+};

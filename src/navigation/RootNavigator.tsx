@@ -1,0 +1,34 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ToastHost } from '../components/ToastHost';
+import { AccountProvider } from '../contexts/AccountProvider';
+import { DomainSelectionProvider } from '../contexts/DomainSelectionProvider';
+import { useSession } from '../contexts/session';
+import { SignInScreen } from '../modules/auth/SignInScreen';
+import { AccountNavigator } from './AccountNavigator';
+
+/** When a session expires, sign-in covers its screens, which keep their state for the same user. */
+export function RootNavigator(): ReactElement {
+  const session = useSession();
+  const isSignedIn = Boolean(session?.credential);
+  return (
+    <>
+      {session && (
+        <View key={session.accountKey} aria-hidden={!isSignedIn} style={styles.account}>
+          <AccountProvider session={session}>
+            <DomainSelectionProvider>
+              <AccountNavigator />
+            </DomainSelectionProvider>
+          </AccountProvider>
+          <ToastHost />
+        </View>
+      )}
+      {!isSignedIn && <SignInScreen onReady={hideSplashScreen} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  account: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+// Tests assume this zone. Set it before the workers start.
+process.env.TZ = 'Europe/Berlin';
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+    testMatch,
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.tsx'],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    // Only the entry point and the device layer differ between the platforms.
+    createProject('android', [
+      '**/__tests__/device/**/*.test.ts?(x)',
+      '**/__tests__/index.test.tsx',
+    ]),
+  ],
+};

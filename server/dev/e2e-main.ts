@@ -5,10 +5,10 @@ import { migrateDatabase } from '../src/database/migrator.js';
 import { Membership, type Role } from '../src/database/models/membership.js';
 import { runMain, waitForShutdownSignal } from '../src/process.js';
 import { listenOnPort, startServer } from '../src/server.js';
-import { createTemporaryDatabase, dropDisposableDatabase } from './databases.js';
 import { seedDemoData } from './demo/index.js';
 import { insertDomain, insertUser, TEST_PASSWORD } from './factories.js';
 import { createDevelopmentServices } from './services.js';
+import { createTemporaryEnvironment, removeTemporaryEnvironment } from './temporary-environment.js';
 
 async function createAccount(
   displayName: string,
@@ -38,12 +38,12 @@ async function createCompany(): Promise<object> {
 // Playwright forks this entry, receives its ports over IPC, and disconnects to stop it.
 runMain(async () => {
   const shutdownRequest = Promise.race([once(process, 'disconnect'), waitForShutdownSignal()]);
-  const databaseUrl = await createTemporaryDatabase('e2e');
+  const environment = await createTemporaryEnvironment('e2e');
   try {
-    const services = createDevelopmentServices({ DATABASE_URL: databaseUrl, PORT: '0' });
-    await connectDatabase(databaseUrl);
+    const services = createDevelopmentServices({ ...environment, PORT: '0' });
+    await connectDatabase(environment.DATABASE_URL);
     await migrateDatabase();
-    await seedDemoData();
+    await seedDemoData(services.fileStorage);
 
     const apiServer = await startServer(services);
     const fixtureApp = express().post('/companies', async (_request, response) => {
@@ -56,6 +56,6 @@ runMain(async () => {
     await Promise.all([apiServer.stop(), fixtureServer.stop()]);
     await closeDatabase();
   } finally {
-    await dropDisposableDatabase(databaseUrl);
+    await removeTemporaryEnvironment(environment);
   }
 });

@@ -8,6 +8,7 @@ import {
   getDevelopmentDatabaseUrl,
 } from './databases.js';
 import { seedDemoData } from './demo/index.js';
+import { createDevelopmentServices } from './services.js';
 
 runMain(async () => {
   const databaseUrl = getDevelopmentDatabaseUrl();
@@ -18,7 +19,7 @@ runMain(async () => {
   await connectDatabase(databaseUrl);
   await migrateDatabase();
   if ((await User.count()) === 0) {
-    await seedDemoData();
+    await seedDemoData(createDevelopmentServices({ DATABASE_URL: databaseUrl }).fileStorage);
     console.log('Created the demo data.');
   }
   await closeDatabase();

@@ -1,6 +1,7 @@
 import { parseConfig } from '../src/config.js';
 import { createLogger } from '../src/logger.js';
 import type { Services } from '../src/services.js';
+import { FileStorage } from '../src/storage/file-storage.js';
 
 export const DEVELOPMENT_JWT_SECRET = 'development-only-secret-of-32-characters';
 
@@ -9,8 +10,13 @@ export function createDevelopmentServices(environment: NodeJS.ProcessEnv): Servi
   const config = parseConfig({
     JWT_SECRET: DEVELOPMENT_JWT_SECRET,
     LOG_LEVEL: 'warn',
+    STORAGE_DIRECTORY: 'storage',
     ...environment,
   });
   // The preview's origin depends on the host name under which Metro is opened.
-  return { config: { ...config, corsOrigins: [/^http:/] }, logger: createLogger(config.logLevel) };
+  return {
+    config: { ...config, corsOrigins: [/^http:/] },
+    logger: createLogger(config.logLevel),
+    fileStorage: new FileStorage(config.storageDirectory),
+  };
 }

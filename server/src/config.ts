@@ -7,6 +7,7 @@ export interface Config {
   databaseUrl: string;
   jwtKey: KeyObject;
   port: number;
+  storageDirectory: string;
   trustProxyHops: number;
   corsOrigins: (string | RegExp)[];
   logLevel: string;
@@ -18,6 +19,7 @@ const databaseEnvironmentSchema = z.object({
 
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   JWT_SECRET: z.string('is required').min(32, 'must have at least 32 characters'),
+  STORAGE_DIRECTORY: z.string('is required').min(1, 'is required'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   CORS_ORIGINS: z.string().default(''),
@@ -55,6 +57,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     // jsonwebtoken converts a string secret to a KeyObject on every call, which is 40 times slower.
     jwtKey: createSecretKey(values.JWT_SECRET, 'utf8'),
     port: values.PORT,
+    storageDirectory: values.STORAGE_DIRECTORY,
     trustProxyHops: values.TRUST_PROXY_HOPS,
     corsOrigins: values.CORS_ORIGINS.split(/[\s,]+/).filter(Boolean),
     logLevel: values.LOG_LEVEL,

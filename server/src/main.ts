@@ -4,6 +4,7 @@ import { assertDatabaseMigrated } from './database/migrator.js';
 import { createLogger } from './logger.js';
 import { runMain, waitForShutdownSignal } from './process.js';
 import { startServer } from './server.js';
+import { FileStorage } from './storage/file-storage.js';
 
 runMain(async () => {
   const config = parseConfig(loadEnvironment());
@@ -11,7 +12,11 @@ runMain(async () => {
   await connectDatabase(config.databaseUrl);
   await assertDatabaseMigrated();
 
-  const server = await startServer({ config, logger });
+  const server = await startServer({
+    config,
+    logger,
+    fileStorage: new FileStorage(config.storageDirectory),
+  });
   logger.info({ port: server.port }, 'Server listening');
 
   const signal = await waitForShutdownSignal();

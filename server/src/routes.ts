@@ -1,6 +1,7 @@
 import type { ApiRouter } from './http/route.js';
 import { addAuthRoutes } from './modules/auth/auth.routes.js';
 import { addDomainRoutes } from './modules/domains/domains.routes.js';
+import { addFileRoutes } from './modules/files/files.routes.js';
 import { addHealthRoutes } from './modules/health/health.routes.js';
 import { addMemberRoutes } from './modules/members/members.routes.js';
 import { addTaskRoutes } from './modules/tasks/tasks.routes.js';
@@ -9,12 +10,13 @@ import { addUserRoutes } from './modules/users/users.routes.js';
 
 export function createApiRouter(): ApiRouter {
   const router: ApiRouter = { routes: [] };
-  addHealthRoutes(router);
   addAuthRoutes(router);
-  addUserRoutes(router);
   addDomainRoutes(router);
+  addFileRoutes(router);
+  addHealthRoutes(router);
   addMemberRoutes(router);
-  addTeamRoutes(router);
   addTaskRoutes(router);
+  addTeamRoutes(router);
+  addUserRoutes(router);
   return router;
 }

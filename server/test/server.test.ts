@@ -6,6 +6,7 @@ import { listenOnPort } from '../src/server.js';
 
 const VALID_ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/worklane',
+  STORAGE_DIRECTORY: 'storage',
   JWT_SECRET: 's'.repeat(32),
 };
 

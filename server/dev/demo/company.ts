@@ -1,6 +1,7 @@
 import { Membership, ROLES, type Role } from '../../src/database/models/membership.js';
 import { Team } from '../../src/database/models/team.js';
 import type { Presence } from '../../src/database/models/user.js';
+import type { FileStorage } from '../../src/storage/file-storage.js';
 import { insertDomain, insertUser } from '../factories.js';
 
 export const EMPTY_DOMAIN_INVITE_CODE = 'WELCOME7';
@@ -19,8 +20,9 @@ export type PersonKey =
   | 'omar'
   | 'helen';
 
-/** The ids that each module's demo data refers to. */
+/** What each module's demo data refers to. */
 export interface DemoCompany {
+  fileStorage: FileStorage;
   norfieldId: string;
   brightwellId: string;
   userIds: Record<PersonKey, string>;
@@ -59,7 +61,7 @@ async function seedTeam(
   return team.id;
 }
 
-export async function seedCompany(): Promise<DemoCompany> {
+export async function seedCompany(fileStorage: FileStorage): Promise<DemoCompany> {
   const userIds = {
     anna: await seedUser('Anna Berg', 'anna@norfield.example'),
     maya: await seedUser('Maya Okafor', 'maya@norfield.example'),
@@ -98,5 +100,5 @@ export async function seedCompany(): Promise<DemoCompany> {
     office: await seedTeam(norfieldId, 'Office', priya, [liam, sofia, kenji]),
     dispatch: await seedTeam(brightwellId, 'Dispatch', omar, [maya, anna]),
   };
-  return { norfieldId, brightwellId, userIds, teamIds };
+  return { fileStorage, norfieldId, brightwellId, userIds, teamIds };
 }

@@ -1,10 +1,11 @@
 import { runInTransaction } from '../../src/database/connection.js';
+import type { FileStorage } from '../../src/storage/file-storage.js';
 import { seedCompany } from './company.js';
 import { seedTasks } from './tasks.js';
 
-export function seedDemoData(): Promise<void> {
+export function seedDemoData(fileStorage: FileStorage): Promise<void> {
   return runInTransaction(async () => {
-    const company = await seedCompany();
+    const company = await seedCompany(fileStorage);
     await seedTasks(company);
   });
 }

@@ -3,8 +3,10 @@ import { subHours } from 'date-fns/subHours';
 import { Comment } from '../../src/database/models/comment.js';
 import { Task, type TaskPriority, type TaskStatus } from '../../src/database/models/task.js';
 import { buildStatusFields } from '../../src/modules/tasks/task-status.js';
+import { renderPdf } from '../render-files.js';
 import type { DemoCompany, PersonKey } from './company.js';
 import { getRelativeInstant } from './dates.js';
+import { seedFile } from './files.js';
 
 interface DemoTask {
   title: string;
@@ -158,6 +160,28 @@ async function seedTask(
   );
 }
 
+async function seedCertificate(company: DemoCompany): Promise<void> {
+  const task = await Task.findOne({
+    where: { title: 'Inspect boiler at Harbour House' },
+    rejectOnEmpty: true,
+  });
+  const content = await renderPdf('Boiler safety certificate', [
+    'Site: Harbour House, basement plant room',
+    'Engineer: Jon Lindqvist',
+    'Safety valve: passed',
+    'Flue gases: within limits',
+    'Pressure gauge: reads 0.2 bar low',
+  ]);
+  const file = await seedFile(
+    company,
+    { recordType: 'task', recordId: task.id },
+    { name: 'certificate-last-year.pdf', content, uploader: 'jon' },
+  );
+  await task.update({
+    attachments: [{ ...file, id: randomUUID(), uploadedBy: company.userIds.jon }],
+  });
+}
+
 export async function seedTasks(company: DemoCompany): Promise<void> {
   for (const task of [...NORFIELD_TASKS, ...buildCompletedTasks()]) {
     await seedTask(company, company.norfieldId, 'anna', task);
@@ -165,4 +189,5 @@ export async function seedTasks(company: DemoCompany): Promise<void> {
   for (const task of BRIGHTWELL_TASKS) {
     await seedTask(company, company.brightwellId, 'omar', task);
   }
+  await seedCertificate(company);
 }

@@ -15,7 +15,7 @@ export interface CallerMembership {
   teamIds: string[];
 }
 
-interface Caller {
+export interface Caller {
   session: CallerSession;
   membership: CallerMembership | null;
 }
@@ -29,14 +29,13 @@ const CALLER_QUERY = `
     ON memberships.user_id = sessions.user_id AND memberships.domain_id = $domainId AND memberships.active
   WHERE sessions.id = $sessionId`;
 
-// The session row is read on every request, so that ending a session revokes its access token too.
-async function findCaller(
-  request: Request,
-  jwtKey: KeyObject,
-  domainId: string | null,
-): Promise<Caller> {
+function readSession(request: Request, jwtKey: KeyObject): CallerSession {
   const accessToken = /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
-  const session = verifyAccessToken(accessToken, jwtKey);
+  return verifyAccessToken(accessToken, jwtKey);
+}
+
+// The session row is read on every request, so that ending a session revokes its access token too.
+export async function findCaller(session: CallerSession, domainId: string | null): Promise<Caller> {
   const [row] = await selectRows<{ role: Role | null; teamIds: string[] }>(CALLER_QUERY, {
     sessionId: session.sessionId,
     domainId,
@@ -53,24 +52,11 @@ async function findCaller(
   };
 }
 
-export async function authenticateUser(
-  request: Request,
-  jwtKey: KeyObject,
-): Promise<CallerSession> {
-  const { session } = await findCaller(request, jwtKey, null);
-  return session;
-}
-
-export async function authenticateMember(
-  request: Request,
-  jwtKey: KeyObject,
+export async function requireMembership(
+  session: CallerSession,
   domainId: unknown,
 ): Promise<CallerMembership> {
-  const { session, membership } = await findCaller(
-    request,
-    jwtKey,
-    idSchema.safeParse(domainId).data ?? null,
-  );
+  const { membership } = await findCaller(session, idSchema.safeParse(domainId).data ?? null);
   if (!membership) {
     throw new ApiError(
       403,
@@ -80,4 +66,16 @@ export async function authenticateMember(
     );
   }
   return membership;
+}
+
+export async function authenticateUser(
+  request: Request,
+  jwtKey: KeyObject,
+): Promise<CallerSession> {
+  const { session } = await findCaller(readSession(request, jwtKey), null);
+  return session;
+}
+
+export function authenticateMember(request: Request, jwtKey: KeyObject): Promise<CallerMembership> {
+  return requireMembership(readSession(request, jwtKey), request.params.domainId);
 }

@@ -118,11 +118,7 @@ export function addRoute<Params, Query, Body, Result>(
   const parseInput = createInputParser(definition);
   async function handleRequest(context: HttpContext): Promise<void> {
     const { request, services } = context;
-    const membership = await authenticateMember(
-      request,
-      services.config.jwtKey,
-      request.params.domainId,
-    );
+    const membership = await authenticateMember(request, services.config.jwtKey);
     const input = parseInput(request);
     await respondAsUser(context, definition, membership.userId, () =>
       handler({ ...context, ...input, membership }),

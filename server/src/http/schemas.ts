@@ -1,10 +1,11 @@
+import currencyCodes from 'currency-codes';
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
 const YEAR_RANGE_MESSAGE = `The year must be between ${MIN_YEAR} and ${MAX_YEAR}`;
-const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+const CURRENCY_CODES = new Set(currencyCodes.codes());
 
 function hasSupportedYear(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));

@@ -6,7 +6,7 @@ import '../support/client.js';
 
 describe('development databases', () => {
   it('prints one line that names DATABASE_URL when PostgreSQL refuses the login', async () => {
-    const databaseUrl = new URL(inject('databaseUrl'));
+    const databaseUrl = new URL(inject('environment').DATABASE_URL);
     databaseUrl.username = 'worklane_missing_role';
 
     const result = await runScript('dev/prepare.ts', [], {

@@ -3,7 +3,7 @@ import { inject } from 'vitest';
 
 export function runScript(scriptPath, args = [], { input = '', environment = {} } = {}) {
   return new Promise((resolve) => {
-    const env = { ...process.env, DATABASE_URL: inject('databaseUrl'), ...environment };
+    const env = { ...process.env, ...inject('environment'), ...environment };
     const child = execFile(
       process.execPath,
       ['--import', 'tsx', scriptPath, ...args],

@@ -7,7 +7,7 @@ import { createApp } from '../../src/app.js';
 import { connectDatabase } from '../../src/database/connection.js';
 
 export const services = createDevelopmentServices({
-  DATABASE_URL: inject('databaseUrl'),
+  ...inject('environment'),
   TRUST_PROXY_HOPS: '1',
 });
 

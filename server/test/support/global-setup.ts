@@ -1,15 +1,18 @@
-import { createTemporaryDatabase, dropDisposableDatabase } from '../../dev/databases.js';
+import {
+  createTemporaryEnvironment,
+  removeTemporaryEnvironment,
+} from '../../dev/temporary-environment.js';
 import { closeDatabase, connectDatabase } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrator.js';
 
 export async function setup(project) {
-  const databaseUrl = await createTemporaryDatabase('test').catch((error) => {
+  const environment = await createTemporaryEnvironment('test').catch((error) => {
     console.error(error.message);
     process.exit(1);
   });
-  await connectDatabase(databaseUrl);
+  await connectDatabase(environment.DATABASE_URL);
   await migrateDatabase();
   await closeDatabase();
-  project.provide('databaseUrl', databaseUrl);
-  return () => dropDisposableDatabase(databaseUrl);
+  project.provide('environment', environment);
+  return () => removeTemporaryEnvironment(environment);
 }

@@ -4,6 +4,9 @@ import { createAccounts } from './20270109-0100-create-accounts.js';
 import { createDomains } from './20270109-0110-create-domains.js';
 import { createSearchFunctions } from './20270109-0120-create-search-functions.js';
 import { createTasks } from './20270109-0130-create-tasks.js';
+import { createFiles } from './20270109-0140-create-files.js';
+import { createNotifications } from './20270109-0150-create-notifications.js';
+import { createReviewersView } from './20270109-0160-create-reviewers-view.js';
 
 // An explicit list, because a glob records different names for the .ts and the compiled .js files.
 export const migrations: RunnableMigration<Sequelize>[] = [
@@ -11,4 +14,7 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createDomains,
   createSearchFunctions,
   createTasks,
+  createFiles,
+  createNotifications,
+  createReviewersView,
 ];

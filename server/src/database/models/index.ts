@@ -1,18 +1,24 @@
 import type { Sequelize } from 'sequelize';
 import { initializeComment } from './comment.js';
 import { initializeDomain } from './domain.js';
+import { initializeFileReference } from './file-reference.js';
 import { initializeMembership } from './membership.js';
+import { initializeNotification } from './notification.js';
 import { initializeSession } from './session.js';
+import { initializeStoredFile } from './stored-file.js';
 import { initializeTask } from './task.js';
 import { initializeTeam } from './team.js';
 import { initializeUser } from './user.js';
 
 export function initializeModels(sequelize: Sequelize): void {
-  initializeUser(sequelize);
-  initializeSession(sequelize);
-  initializeDomain(sequelize);
-  initializeMembership(sequelize);
-  initializeTeam(sequelize);
-  initializeTask(sequelize);
   initializeComment(sequelize);
+  initializeDomain(sequelize);
+  initializeFileReference(sequelize);
+  initializeMembership(sequelize);
+  initializeNotification(sequelize);
+  initializeSession(sequelize);
+  initializeStoredFile(sequelize);
+  initializeTask(sequelize);
+  initializeTeam(sequelize);
+  initializeUser(sequelize);
 }

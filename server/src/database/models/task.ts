@@ -6,6 +6,7 @@ import {
   type InferCreationAttributes,
   type Sequelize,
 } from 'sequelize';
+import type { FileInfo } from './stored-file.js';
 
 export const TASK_PRIORITIES = ['low', 'normal', 'high', 'urgent'] as const;
 export type TaskPriority = (typeof TASK_PRIORITIES)[number];
@@ -17,6 +18,11 @@ export interface ChecklistItem {
   id: string;
   text: string;
   done: boolean;
+}
+
+export interface TaskAttachment extends FileInfo {
+  id: string;
+  uploadedBy: string;
 }
 
 export class Task extends Model<InferAttributes<Task>, InferCreationAttributes<Task>> {
@@ -32,6 +38,7 @@ export class Task extends Model<InferAttributes<Task>, InferCreationAttributes<T
   declare priority: TaskPriority;
   declare status: TaskStatus;
   declare checklist: CreationOptional<ChecklistItem[]>;
+  declare attachments: CreationOptional<TaskAttachment[]>;
   declare commentCount: CreationOptional<number>;
   declare completedAt: CreationOptional<Date | null>;
   /** When the task became done or cancelled; null while it is open. */
@@ -56,6 +63,7 @@ export function initializeTask(sequelize: Sequelize): void {
       priority: DataTypes.TEXT,
       status: DataTypes.TEXT,
       checklist: DataTypes.JSONB,
+      attachments: DataTypes.JSONB,
       commentCount: DataTypes.INTEGER,
       completedAt: DataTypes.DATE,
       closedAt: DataTypes.DATE,

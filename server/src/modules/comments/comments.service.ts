@@ -28,3 +28,13 @@ export function createComment(
 export async function deleteComments(parent: CommentParent): Promise<void> {
   await Comment.destroy({ where: { ...parent } });
 }
+
+export async function findCommenterIds(parent: CommentParent): Promise<string[]> {
+  const comments = await Comment.findAll({
+    attributes: ['authorId'],
+    where: { ...parent },
+    group: 'author_id',
+    raw: true,
+  });
+  return comments.map((comment) => comment.authorId);
+}

@@ -5,8 +5,8 @@ import { User } from '../../database/models/user.js';
 import type { CallerMembership } from '../../http/authentication.js';
 import { ApiError, requireRecord } from '../../http/errors.js';
 import { isAdmin } from '../domains/domains.policy.js';
-import { unassignOpenTasks } from '../tasks/tasks.service.js';
 import { demoteTeamManager, removeFromTeams } from '../teams/teams.service.js';
+import { releaseOpenWork } from './release-work.js';
 
 /** Serializes the membership changes of a domain, so that two admins can't both pass a check. */
 export function lockDomainMemberships(domainId: string): Promise<void> {
@@ -78,7 +78,7 @@ export async function endMembership(
 
   const { domainId, userId } = membership;
   await removeFromTeams(domainId, userId);
-  await unassignOpenTasks(domainId, userId);
+  await releaseOpenWork(domainId, userId);
 }
 
 export async function leaveDomain({ domainId, userId }: CallerMembership): Promise<void> {

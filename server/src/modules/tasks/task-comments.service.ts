@@ -2,7 +2,8 @@ import type { Comment, CommentRow } from '../../database/models/comment.js';
 import type { CallerMembership } from '../../http/authentication.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
 import type { CreateCommentInput } from '../comments/comments.schemas.js';
-import { createComment, listComments } from '../comments/comments.service.js';
+import { createComment, findCommenterIds, listComments } from '../comments/comments.service.js';
+import { notifyUsers } from '../notifications/notify-users.js';
 import { findTask, findTaskForUpdate } from './tasks.service.js';
 
 export async function listTaskComments(
@@ -21,5 +22,13 @@ export async function createTaskComment(
 ): Promise<Comment> {
   const task = await findTaskForUpdate(membership, taskId);
   await task.update({ commentCount: task.commentCount + 1 });
-  return createComment(membership, { parentType: 'task', parentId: task.id }, input);
+  const parent = { parentType: 'task', parentId: task.id } as const;
+  const userIds = [task.creatorId, task.assigneeId, ...(await findCommenterIds(parent))];
+  await notifyUsers(membership, {
+    type: 'task_commented',
+    userIds,
+    recordId: task.id,
+    title: task.title,
+  });
+  return createComment(membership, parent, input);
 }

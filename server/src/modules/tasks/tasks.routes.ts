@@ -3,8 +3,12 @@ import { addRoute, type ApiRouter } from '../../http/route.js';
 import { domainParamsSchema } from '../../http/schemas.js';
 import { commentSchema, createCommentSchema } from '../comments/comments.schemas.js';
 import { deleteChecklistItem, putChecklistItem, updateChecklistItem } from './checklist.service.js';
+import { addTaskAttachment, deleteTaskAttachment } from './task-attachments.service.js';
 import { createTaskComment, listTaskComments } from './task-comments.service.js';
 import {
+  addAttachmentSchema,
+  attachmentParamsSchema,
+  attachmentSchema,
   checklistItemParamsSchema,
   createTaskSchema,
   listTasksQuerySchema,
@@ -153,5 +157,49 @@ export function addTaskRoutes(router: ApiRouter): void {
       response: commentSchema,
     },
     ({ membership, params, body }) => createTaskComment(membership, params.taskId, body),
+  );
+
+  addRoute(
+    router,
+    {
+      operationId: 'listTaskAttachments',
+      method: 'get',
+      path: '/domains/:domainId/tasks/:taskId/attachments',
+      params: taskParamsSchema,
+      status: 200,
+      response: createPageSchema(attachmentSchema),
+    },
+    async ({ membership, params }) => ({
+      items: (await getTask(membership, params.taskId)).attachments,
+      nextCursor: null,
+    }),
+  );
+
+  addRoute(
+    router,
+    {
+      operationId: 'addTaskAttachment',
+      method: 'post',
+      path: '/domains/:domainId/tasks/:taskId/attachments',
+      params: taskParamsSchema,
+      body: addAttachmentSchema,
+      status: 201,
+      response: taskSchema,
+    },
+    ({ membership, params, body }) => addTaskAttachment(membership, params.taskId, body),
+  );
+
+  addRoute(
+    router,
+    {
+      operationId: 'deleteTaskAttachment',
+      method: 'delete',
+      path: '/domains/:domainId/tasks/:taskId/attachments/:attachmentId',
+      params: attachmentParamsSchema,
+      status: 200,
+      response: taskSchema,
+    },
+    ({ membership, params }) =>
+      deleteTaskAttachment(membership, params.taskId, params.attachmentId),
   );
 }

@@ -13,12 +13,17 @@ import {
   titleSchema,
 } from '../../http/schemas.js';
 import { LIMITS } from '../../limits.js';
+import { fileInfoSchema } from '../files/files.schemas.js';
 
 const prioritySchema = z.enum(TASK_PRIORITIES);
 const statusSchema = z.enum(TASK_STATUSES);
 
 export const taskParamsSchema = domainParamsSchema.extend({ taskId: idSchema });
 export const checklistItemParamsSchema = taskParamsSchema.extend({ itemId: idSchema });
+export const attachmentParamsSchema = taskParamsSchema.extend({ attachmentId: idSchema });
+
+export const attachmentSchema = fileInfoSchema.extend({ id: z.uuid(), uploadedBy: z.uuid() });
+export const addAttachmentSchema = z.object({ id: idSchema.optional(), storageKey: idSchema });
 
 export const taskSchema = z
   .object({
@@ -32,6 +37,7 @@ export const taskSchema = z
     priority: prioritySchema,
     status: statusSchema,
     checklist: z.array(z.object({ id: z.uuid(), text: z.string(), done: z.boolean() })),
+    attachments: z.array(attachmentSchema),
     commentCount: z.int(),
     completedAt: instantSchema.nullable(),
     closedAt: instantSchema.nullable(),
@@ -101,3 +107,4 @@ export type ListTasksQuery = z.infer<typeof listTasksQuerySchema>;
 export type CreateTaskInput = z.infer<typeof createTaskSchema>;
 export type UpdateTaskInput = z.infer<typeof updateTaskSchema>;
 export type UpdateChecklistItemInput = z.infer<typeof updateChecklistItemSchema>;
+export type AddAttachmentInput = z.infer<typeof addAttachmentSchema>;

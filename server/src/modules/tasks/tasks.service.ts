@@ -12,7 +12,9 @@ import {
 } from '../../http/pagination.js';
 import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { deleteComments } from '../comments/comments.service.js';
+import { detachFiles } from '../files/file-references.js';
 import { findActiveMembers, requireActiveMembers } from '../members/active-members.js';
+import { notifyUsers } from '../notifications/notify-users.js';
 import { assertStatusTransition, buildStatusFields } from './task-status.js';
 import {
   buildTeamScope,
@@ -98,6 +100,15 @@ async function validateAssignee(membership: CallerMembership, assigneeId: string
   await requireActiveMembers(membership.domainId, [assigneeId]);
 }
 
+function notifyAssignee(membership: CallerMembership, task: Task): Promise<void> {
+  return notifyUsers(membership, {
+    type: 'task_assigned',
+    userIds: [task.assigneeId],
+    recordId: task.id,
+    title: task.title,
+  });
+}
+
 async function setStatus(task: Task, status: TaskStatus, occurredAt: Date): Promise<void> {
   assertStatusTransition(task, status);
   const statusFields = buildStatusFields(status, occurredAt);
@@ -142,6 +153,7 @@ export async function createTask(
     domainId: membership.domainId,
     creatorId: membership.userId,
   });
+  await notifyAssignee(membership, task);
   return serializeTask(membership, task.get());
 }
 
@@ -161,7 +173,11 @@ export async function updateTask(
     await setStatus(task, status, occurredAt);
   }
 
-  await task.set(fields).save();
+  const isReassigned = task.set(fields).changed('assigneeId');
+  await task.save();
+  if (isReassigned) {
+    await notifyAssignee(membership, task);
+  }
   return serializeTask(membership, task.get());
 }
 
@@ -170,6 +186,7 @@ export async function deleteTask(membership: CallerMembership, taskId: string): 
   assertAllowed(canDeleteTask(membership, task), `delete task ${taskId}`);
 
   await deleteComments({ parentType: 'task', parentId: taskId });
+  await detachFiles({ recordType: 'task', recordId: taskId });
   await task.destroy();
 }
 

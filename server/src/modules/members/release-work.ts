@@ -1,0 +1,6 @@
+import { unassignOpenTasks } from '../tasks/tasks.service.js';
+
+/** Frees the open work of someone whose membership has ended. History keeps their name. */
+export async function releaseOpenWork(domainId: string, userId: string): Promise<void> {
+  await unassignOpenTasks(domainId, userId);
+}

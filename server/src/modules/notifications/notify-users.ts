@@ -1,0 +1,31 @@
+import { Membership } from '../../database/models/membership.js';
+import { Notification, type NotificationType } from '../../database/models/notification.js';
+import type { CallerMembership } from '../../http/authentication.js';
+
+interface NotificationInput {
+  type: NotificationType;
+  /** Nulls, duplicates, former members and the caller are skipped. */
+  userIds: (string | null)[];
+  recordId: string;
+  title: string;
+}
+
+/** Notifies users of the caller's action, in the write's transaction. */
+export async function notifyUsers(
+  { domainId, userId: actorId }: CallerMembership,
+  { userIds, ...fields }: NotificationInput,
+): Promise<void> {
+  const recipientIds = userIds.filter(
+    (userId): userId is string => userId !== null && userId !== actorId,
+  );
+  if (recipientIds.length === 0) {
+    return;
+  }
+  const recipients = await Membership.findAll({
+    where: { domainId, userId: recipientIds, active: true },
+    raw: true,
+  });
+  await Notification.bulkCreate(
+    recipients.map(({ userId }) => ({ ...fields, domainId, userId, actorId })),
+  );
+}

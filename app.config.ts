@@ -41,6 +41,15 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Worklane uses the camera to photograph receipts and documents.',
+        photosPermission:
+          'Worklane uses the photos you choose as attachments, receipts or your profile photo.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

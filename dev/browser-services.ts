@@ -1,6 +1,9 @@
 import type { DeviceServices } from '../src/device/device-services';
+import { nativeFilePickers } from '../src/device/native-file-pickers';
 import { showBrowserConfirmation } from './browser-confirmation';
+import { browserFileStore } from './browser-file-store';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserPdfView } from './BrowserPdfView';
 
 const SECURE_KEY_PREFIX = 'secure/';
 
@@ -10,6 +13,12 @@ export const browserServices: DeviceServices = {
     setItem: async (key, value) => localStorage.setItem(SECURE_KEY_PREFIX + key, value),
     removeItem: async (key) => localStorage.removeItem(SECURE_KEY_PREFIX + key),
   },
+  fileStore: browserFileStore,
+  // Expo's pickers and image manipulator work in a browser as they are.
+  filePickers: nativeFilePickers,
+  shareFile: async (uri, name) =>
+    Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
+  PdfView: BrowserPdfView,
   datePicker: { presentation: 'inline', InlinePicker: BrowserDatePicker },
   showConfirmation: showBrowserConfirmation,
 };

@@ -11,6 +11,7 @@ export function buildWrite({ recordId = 'record-1', effect = 'update', ...fields
     effect,
     baseRecord: { id: recordId },
     patch: {},
+    localFiles: [],
     ...fields,
   };
 }

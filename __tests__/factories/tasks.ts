@@ -10,6 +10,7 @@ export function buildTask(fields) {
     priority: 'normal',
     status: 'todo',
     checklist: [],
+    attachments: [],
     commentCount: 0,
     completedAt: null,
     closedAt: null,

@@ -14,6 +14,7 @@ async function startWorker(sendRequest, writes = [buildWrite()]) {
     outbox,
     sendRequest,
     canSend: () => true,
+    prepareRequest: async (item) => item.payload,
     onItemSent: jest.fn(),
     onQueueDrained: jest.fn(),
   });

@@ -1,6 +1,9 @@
+import { createFakeFileServices } from './fake-file-services';
+
 export function createFakeServices() {
   const secureValues = new Map();
   return {
+    ...createFakeFileServices(),
     secureStore: {
       getItem: async (key) => secureValues.get(key) ?? null,
       setItem: async (key, value) => void secureValues.set(key, value),

@@ -12,6 +12,7 @@ jest.mock(
   () => jest.requireActual('./fake-network').fakeNetInfo,
 );
 jest.mock('expo-localization', () => jest.requireActual('./fake-locale').fakeLocalization);
+jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('react-native-worklets', () =>

@@ -62,6 +62,12 @@ export class AppDriver {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  /** Opens a tile of the More tab. */
+  async openModule(name) {
+    await this.openTab('More');
+    await this.pressButton(new RegExp(`^${name}`));
+  }
+
   /** Selects a chip or a sheet's option by the start of its label. */
   async selectOption(label) {
     await this.page.getByRole('radio', { name: new RegExp(`^${label}`) }).click();
@@ -86,6 +92,13 @@ export class AppDriver {
   async pickDate(value) {
     await this.page.getByTestId('date-picker').fill(value);
     await this.pressButton('Done');
+  }
+
+  /** Answers the attachment picker's source button with `{ name, mimeType, buffer }` files. */
+  async pickFiles(sourceName, files) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(sourceName);
+    await (await fileChooser).setFiles(files);
   }
 
   async goOffline() {

@@ -1,12 +1,15 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
+import type { FileStore } from '../device/file-services';
+import { ItemUploader } from '../offline/item-uploader';
 import { Outbox } from '../offline/outbox';
 import { OutboxWorker } from '../offline/outbox-worker';
 import { applyResponseToCache } from '../offline/query-cache';
 import { QueryPersister } from '../offline/query-persister';
 import { ScopedStorage } from '../offline/scoped-storage';
-import type { Failure } from '../utils/app-error';
+import { logFailure, type Failure } from '../utils/app-error';
 import { createApiClient, type ApiClient } from './api-client';
 import { Connectivity, isOnline } from './connectivity';
+import { AccountFiles } from './files/account-files';
 import { ACCOUNT_SCOPE, DIRECTORY_RESOURCE, DOMAINS_KEY } from './query-keys';
 import { buildRequest, type Schemas } from './request';
 import type { SessionManager } from './session-manager';
@@ -35,6 +38,8 @@ export class Account {
   readonly storage: ScopedStorage;
   readonly client: ApiClient;
   readonly outbox: Outbox;
+  readonly files: AccountFiles;
+  readonly uploader: ItemUploader;
   readonly worker: OutboxWorker;
   private readonly persister: QueryPersister;
   private cleanupCallbacks: (() => void)[] = [];
@@ -43,6 +48,7 @@ export class Account {
     private readonly sessionManager: SessionManager,
     private readonly accountKey: string,
     readonly userId: string,
+    fileStore: FileStore,
   ) {
     this.storage = new ScopedStorage(`accounts/${encodeURIComponent(accountKey)}/`);
     this.persister = new QueryPersister(this.queryClient, this.storage);
@@ -53,14 +59,22 @@ export class Account {
       onResponse: () => this.connectivity.reportResponse(),
       onFailure: (failure) => this.handleFailure(failure),
     });
+    this.files = new AccountFiles(fileStore, this.client, accountKey);
+    this.uploader = new ItemUploader(this.outbox, (domainId, file, transfer) =>
+      this.files.uploadFile(domainId, file, transfer),
+    );
     this.worker = new OutboxWorker({
       outbox: this.outbox,
       canSend: () =>
         this.connectivity.store.getState().hasNetwork && sessionManager.isSignedIn(accountKey),
+      prepareRequest: (item) => this.uploader.prepareRequest(item),
       sendRequest: this.client.sendRequest,
       onItemSent: async (item, response) => {
         await applyResponseToCache(this.queryClient, item, response);
         await this.persister.flush();
+        await Promise.all(
+          item.localFiles.map(({ localKey }) => this.files.removeStagedFile(localKey)),
+        ).catch(logFailure);
       },
       onQueueDrained: () =>
         void this.queryClient.invalidateQueries({
@@ -73,6 +87,10 @@ export class Account {
   async open(): Promise<void> {
     await this.persister.start();
     await this.outbox.restoreItems();
+    await this.files
+      .listStagedKeys()
+      .then((localKeys) => this.removeUnqueuedFiles(localKeys))
+      .catch(logFailure);
     this.cleanupCallbacks = [
       this.connectivity.store.subscribe((state) => {
         onlineManager.setOnline(isOnline(state));
@@ -103,6 +121,15 @@ export class Account {
   async deleteStoredData(): Promise<void> {
     await this.close();
     await this.storage.removeEntries('');
+    await this.files.removeAllFiles();
+  }
+
+  /** Deletes those of the staged files that no outbox item holds. */
+  async removeUnqueuedFiles(localKeys: string[]): Promise<void> {
+    const unqueuedKeys = localKeys.filter(
+      (localKey) => this.outbox.findItemsWithFile(localKey).length === 0,
+    );
+    await Promise.all(unqueuedKeys.map((localKey) => this.files.removeStagedFile(localKey)));
   }
 
   /** Deletes the data of every domain except `activeDomainIds`. Outbox items stay. */
@@ -118,6 +145,7 @@ export class Account {
     );
     for (const domainId of formerDomainIds) {
       await this.storage.removeEntries(getDomainKeyPrefix(domainId));
+      await this.files.removeDomainFiles(domainId);
       this.queryClient.removeQueries({ queryKey: [domainId] });
     }
   }

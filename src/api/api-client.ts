@@ -4,8 +4,15 @@ import { createHttpClient } from './http-client';
 import type { ApiRequest } from './request';
 import type { AccessGrant, SessionManager } from './session-manager';
 
+type AuthorizedCall<Result> = (
+  serverUrl: string,
+  headers: Record<string, string>,
+) => Promise<Result>;
+
 export interface ApiClient {
   sendRequest: <Body>(request: ApiRequest<Body>, config?: AxiosRequestConfig) => Promise<Body>;
+  /** Gives a request that axios doesn't send, such as a native download, the same token handling. */
+  runAuthorized: <Result>(call: AuthorizedCall<Result>) => Promise<Result>;
 }
 
 interface ApiClientOptions {
@@ -13,6 +20,13 @@ interface ApiClientOptions {
   accountKey: string;
   onResponse: () => void;
   onFailure: (failure: Failure) => void;
+}
+
+function callWithGrant<Result>(
+  call: AuthorizedCall<Result>,
+  { serverUrl, accessToken }: AccessGrant,
+): Promise<Result> {
+  return call(serverUrl, { Authorization: `Bearer ${accessToken}` });
 }
 
 /** Creates a client that sends requests as one account, refreshing its token when necessary. */
@@ -24,30 +38,27 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   const httpClient = createHttpClient(sessionManager.options.httpAdapter);
 
-  async function sendWithGrant<Body>(
-    config: AxiosRequestConfig,
-    { serverUrl, accessToken }: AccessGrant,
-  ): Promise<Body> {
-    const headers = { ...config.headers, Authorization: `Bearer ${accessToken}` };
-    const response = await httpClient.request<Body>({
-      ...config,
-      baseURL: serverUrl,
-      allowAbsoluteUrls: false,
-      headers,
-    });
-    return response.data;
-  }
-
-  async function sendWithRefresh<Body>(config: AxiosRequestConfig): Promise<Body> {
+  async function callWithRefresh<Result>(call: AuthorizedCall<Result>): Promise<Result> {
     const accessGrant = await sessionManager.getAccessGrant(accountKey);
     try {
-      return await sendWithGrant<Body>(config, accessGrant);
+      return await callWithGrant(call, accessGrant);
     } catch (error) {
       if (getFailure(error).code !== 'unauthenticated') {
         throw error;
       }
       sessionManager.invalidateAccessToken(accessGrant.accessToken);
-      return sendWithGrant<Body>(config, await sessionManager.getAccessGrant(accountKey));
+      return callWithGrant(call, await sessionManager.getAccessGrant(accountKey));
+    }
+  }
+
+  async function runAuthorized<Result>(call: AuthorizedCall<Result>): Promise<Result> {
+    try {
+      const result = await callWithRefresh(call);
+      onResponse();
+      return result;
+    } catch (error) {
+      onFailure(getFailure(error));
+      throw error;
     }
   }
 
@@ -55,15 +66,17 @@ export function createApiClient({
     request: ApiRequest<Body>,
     config?: AxiosRequestConfig,
   ): Promise<Body> {
-    try {
-      const body = await sendWithRefresh<Body>({ ...request, ...config });
-      onResponse();
-      return body;
-    } catch (error) {
-      onFailure(getFailure(error));
-      throw error;
-    }
+    const response = await runAuthorized((serverUrl, headers) =>
+      httpClient.request<Body>({
+        ...request,
+        ...config,
+        baseURL: serverUrl,
+        allowAbsoluteUrls: false,
+        headers: { ...request.headers, ...config?.headers, ...headers },
+      }),
+    );
+    return response.data;
   }
 
-  return { sendRequest };
+  return { sendRequest, runAuthorized };
 }

@@ -28,9 +28,16 @@ export function useRecordOutboxItems(recordId: string): OutboxItem[] {
 }
 
 export function retryOutboxItem(account: Account, item: OutboxItem): Promise<void> {
-  return account.outbox.updateItem(item.id, { state: 'pending', serverErrorCount: 0 });
+  // The server deletes an upload that stays unreferenced, so its file has to be sent again.
+  const hasExpiredUpload = item.lastError?.code === 'file_unknown';
+  const localFiles = item.localFiles.map((file) =>
+    hasExpiredUpload ? { ...file, storageKey: undefined } : file,
+  );
+  return account.outbox.updateItem(item.id, { state: 'pending', serverErrorCount: 0, localFiles });
 }
 
-export function discardOutboxItem(account: Account, item: OutboxItem): Promise<void> {
-  return account.outbox.discardItems([item.id]);
+export async function discardOutboxItem(account: Account, item: OutboxItem): Promise<void> {
+  const queuedFiles = account.outbox.getItems().flatMap(({ localFiles }) => localFiles);
+  await account.outbox.discardItems([item.id]);
+  await account.removeUnqueuedFiles(queuedFiles.map(({ localKey }) => localKey));
 }

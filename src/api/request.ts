@@ -33,7 +33,10 @@ interface UntypedOptions {
 }
 
 /** Builds a request whose path, parameters, body and response are checked against the OpenAPI file. */
-export function buildRequest<Path extends keyof paths, Method extends HttpRequest['method']>(
+export function buildRequest<
+  Path extends keyof paths,
+  Method extends HttpRequest['method'] & keyof paths[Path],
+>(
   method: Method,
   pathTemplate: Path,
   options: ParameterOptions<paths[Path][Method]> & BodyOption<paths[Path][Method]>,

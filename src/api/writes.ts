@@ -9,6 +9,7 @@ import type { Synced } from '../offline/pending-overlay';
 import { waitForItem } from '../offline/wait-for-item';
 import { AppError } from '../utils/app-error';
 import { isOnline } from './connectivity';
+import type { FileInfo } from './files/file-info';
 import type { ApiRequest } from './request';
 import type { DomainScope } from './scope';
 
@@ -16,7 +17,7 @@ const FORM_WAIT_TIMEOUT_MS = 1500;
 
 export interface Write<Item extends Identified> extends Pick<
   OutboxWrite,
-  'effect' | 'title' | 'subtitle' | 'referencedIds' | 'requiresEarlierWrites'
+  'effect' | 'elementPatch' | 'title' | 'subtitle' | 'referencedIds' | 'requiresEarlierWrites'
 > {
   /** `<resource type>.<operation>`. Each has a label under `operations` in the translations. */
   op: OperationName;
@@ -25,6 +26,8 @@ export interface Write<Item extends Identified> extends Pick<
   /** The field values that screens show until the server has answered. */
   patch?: Partial<Item>;
   request: ApiRequest<Item | void>;
+  /** The files whose keys the request's body holds. Those that are still local are uploaded first. */
+  files?: FileInfo[];
   supersededOps?: OperationName[];
 }
 
@@ -35,7 +38,7 @@ export function queueWrite<Item extends Identified>(
   { account, domainId }: DomainScope,
   write: Write<Item>,
 ): Promise<OutboxItem> {
-  const { record, request, patch = {}, ...fields } = write;
+  const { record, request, patch = {}, files = [], ...fields } = write;
   const [resourceType = ''] = write.op.split('.');
   return account.outbox.addWrite({
     ...fields,
@@ -44,6 +47,7 @@ export function queueWrite<Item extends Identified>(
     baseRecord: record,
     patch,
     payload: request,
+    localFiles: account.files.getLocalFiles(files),
   });
 }
 

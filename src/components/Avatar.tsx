@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toneColors, useTheme, type Tone } from '../theme';
 import { getInitials } from '../utils/text';
@@ -18,7 +18,12 @@ function selectTone(name: string): Tone {
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'accent';
 }
 
-export function Avatar({ name, size = 40, shape = 'circle' }: AvatarProps): ReactElement {
+export function Avatar({
+  name,
+  size = 40,
+  shape = 'circle',
+  children,
+}: PropsWithChildren<AvatarProps>): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[selectTone(name)];
   const frame = {
@@ -37,10 +42,11 @@ export function Avatar({ name, size = 40, shape = 'circle' }: AvatarProps): Reac
       >
         {getInitials(name)}
       </Text>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center' },
+  avatar: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
 });

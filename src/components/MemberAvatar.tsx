@@ -4,6 +4,7 @@ import type { Presence } from '../api/directory';
 import { useDirectory } from '../contexts/domain';
 import { createStyles, radius, useTheme, type ColorName } from '../theme';
 import { Avatar } from './Avatar';
+import { FileImage } from './files/FileImage';
 
 export const PRESENCE_COLORS: Record<Presence, ColorName> = {
   available: 'successIndicator',
@@ -25,7 +26,11 @@ export function MemberAvatar({ userId, size, hasPresence }: MemberAvatarProps): 
   const member = useDirectory().findMember(userId);
   return (
     <View>
-      <Avatar name={member?.displayName ?? ''} size={size} />
+      <Avatar name={member?.displayName ?? ''} size={size}>
+        {member?.photoKey && (
+          <FileImage file={{ storageKey: member.photoKey, name: 'photo.jpg' }} />
+        )}
+      </Avatar>
       {hasPresence && member && (
         <View
           style={[styles.presence, { backgroundColor: colors[PRESENCE_COLORS[member.presence]] }]}

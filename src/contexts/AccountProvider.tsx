@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { Account } from '../api/account';
 import { AccountContext } from '../api/scope';
 import type { StoredSession } from '../api/session-storage';
+import { useDeviceServices } from '../device/device-services';
 import { useStartupResult } from '../hooks/useStartupResult';
 import { CurrentUserContext, useSessionManager } from './session';
 
@@ -13,10 +14,11 @@ export function AccountProvider({
   children,
 }: PropsWithChildren<{ session: StoredSession }>): ReactElement | null {
   const sessionManager = useSessionManager();
+  const { fileStore } = useDeviceServices();
   const { accountKey, user } = session;
   const account = useMemo(
-    () => new Account(sessionManager, accountKey, user.id),
-    [sessionManager, accountKey, user.id],
+    () => new Account(sessionManager, accountKey, user.id, fileStore),
+    [sessionManager, accountKey, user.id, fileStore],
   );
   const opening = useStartupResult(useCallback(() => account.open(), [account]));
 

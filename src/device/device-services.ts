@@ -1,5 +1,6 @@
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../utils/required-context';
+import type { FileServices } from './file-services';
 
 export interface SecureStore {
   getItem: (key: string) => Promise<string | null>;
@@ -32,7 +33,7 @@ export type DatePicker =
   | { presentation: 'inline'; InlinePicker: ComponentType<InlineDatePickerProps> };
 
 /** The platform features that the app uses. Each entry point passes in its own implementation. */
-export interface DeviceServices {
+export interface DeviceServices extends FileServices {
   secureStore: SecureStore;
   datePicker: DatePicker;
   showConfirmation: (options: ConfirmationOptions) => Promise<boolean>;

@@ -11,6 +11,7 @@ export interface DeviceLocale {
   /** 0 is Sunday, as in date-fns. */
   weekStartsOn: (typeof WEEKDAY_INDEXES)[number];
   decimalSeparator: string;
+  groupingSeparator: string;
 }
 
 export function getDeviceLocale(): DeviceLocale {
@@ -24,5 +25,6 @@ export function getDeviceLocale(): DeviceLocale {
     weekStartsOn:
       WEEKDAY_INDEXES.find((index) => index + 1 === Number(calendar.firstWeekday)) ?? MONDAY_INDEX,
     decimalSeparator: locale.decimalSeparator ?? '.',
+    groupingSeparator: locale.digitGroupingSeparator ?? ',',
   };
 }

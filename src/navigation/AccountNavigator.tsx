@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useDomainSelection } from '../contexts/domain';
 import { DomainProvider } from '../contexts/DomainProvider';
 import { DomainPickerScreen } from '../modules/domains/DomainPickerScreen';
-import { DomainsScreen } from '../modules/domains/DomainsScreen';
 import { HomeTabs } from './HomeTabs';
-import { taskScreens } from './screens/task-screens';
+import { moduleScreens } from './screens';
 import { Stack } from './stack';
 import { StackContainer } from './StackContainer';
 
@@ -26,8 +25,7 @@ export function AccountNavigator(): ReactElement {
     <DomainProvider key={currentDomain.id} domain={currentDomain}>
       <StackContainer>
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
-        <Stack.Screen name="Domains" component={DomainsScreen} />
-        {taskScreens}
+        {moduleScreens}
       </StackContainer>
     </DomainProvider>
   );

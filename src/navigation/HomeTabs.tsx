@@ -5,32 +5,13 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
-import { MoreScreen } from '../modules/more/MoreScreen';
-import { TasksScreen } from '../modules/tasks/TasksScreen';
+import { Icon } from '../components/Icon';
 import { fonts, useTheme } from '../theme';
+import { TABS } from './tabs';
 
 const TAB_BAR_HEIGHT = 56;
 
-const Tabs = createBottomTabNavigator<Record<'Tasks' | 'More', undefined>>();
-
-function buildTabOptions(
-  title: string,
-  icon: IconName,
-  selectedIcon: IconName,
-): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? selectedIcon : icon}
-        size={24}
-        color={focused ? 'accent' : 'textMuted'}
-      />
-    ),
-  };
-}
+const Tabs = createBottomTabNavigator<Record<(typeof TABS)[number]['name'], undefined>>();
 
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
@@ -46,20 +27,24 @@ export function HomeTabs(): ReactElement {
   };
   return (
     <Tabs.Navigator screenOptions={screenOptions}>
-      <Tabs.Screen
-        name="Tasks"
-        component={TasksScreen}
-        options={buildTabOptions(
-          t('common.tabs.tasks'),
-          'checkmark-circle-outline',
-          'checkmark-circle',
-        )}
-      />
-      <Tabs.Screen
-        name="More"
-        component={MoreScreen}
-        options={buildTabOptions(t('common.tabs.more'), 'grid-outline', 'grid')}
-      />
+      {TABS.map(({ name, titleKey, icon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(titleKey),
+            tabBarAccessibilityLabel: t(titleKey),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={focused ? 'accent' : 'textMuted'}
+              />
+            ),
+          }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -2,17 +2,8 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { TaskRoutes } from '../modules/tasks/routes';
 import { BackButton } from './BackButton';
-
-type CoreRoutes = {
-  DomainPicker: undefined;
-  Home: undefined;
-  Domains: undefined;
-  UnsentChanges: undefined;
-};
-
-export type StackRoutes = CoreRoutes & TaskRoutes;
+import type { StackRoutes } from './stack-routes';
 
 declare global {
   namespace ReactNavigation {

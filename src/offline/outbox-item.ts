@@ -1,4 +1,5 @@
 import type { Failure } from '../utils/app-error';
+import type { LocalFile } from './local-files';
 
 const SERVER_ERROR_NOTICE_THRESHOLD = 5;
 
@@ -7,11 +8,17 @@ export interface Identified {
 }
 
 export interface HttpRequest {
-  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  method: 'get' | 'post' | 'put' | 'patch' | 'elementPatch' | 'localFiles' | 'delete';
   url: string;
   params?: object;
   data?: unknown;
   headers?: Record<string, string>;
+}
+
+export interface ElementPatch {
+  field: string;
+  element: Identified;
+  isRemoved?: boolean;
 }
 
 /** One unsent write. It is stored as JSON, so it holds plain data only. */
@@ -35,6 +42,9 @@ export interface OutboxItem {
   baseRecord: Identified;
   /** Absolute field values that the write sets. */
   patch: object;
+  /** A change to one element of an array field, such as a checklist item. */
+  elementPatch?: ElementPatch;
+  localFiles: LocalFile[];
   /** Earlier items that must succeed before this one is sent. */
   dependencyIds: string[];
   state: 'pending' | 'rejected' | 'blocked';
@@ -56,6 +66,8 @@ export interface OutboxWrite extends Pick<
   | 'effect'
   | 'baseRecord'
   | 'patch'
+  | 'elementPatch'
+  | 'localFiles'
 > {
   /** Other records that the request refers to. The write depends on their unsent creates. */
   referencedIds?: string[];

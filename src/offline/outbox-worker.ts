@@ -10,6 +10,8 @@ export interface OutboxWorkerOptions {
   outbox: Outbox;
   /** False while there is no network or the outbox's user is not signed in. */
   canSend: () => boolean;
+  /** Uploads the item's files, and returns its request with their storage keys. */
+  prepareRequest: (item: OutboxItem) => Promise<HttpRequest>;
   sendRequest: (request: HttpRequest) => Promise<unknown>;
   /** Runs before the item is removed, so that the record never disappears in between. */
   onItemSent: (item: OutboxItem, response: unknown) => Promise<void>;
@@ -78,10 +80,11 @@ export class OutboxWorker {
 
   /** Resolves when the item is applied or rejected, and throws when it must be retried. */
   private async sendItem(item: OutboxItem): Promise<void> {
-    const { outbox, sendRequest, onItemSent } = this.options;
+    const { outbox, prepareRequest, sendRequest, onItemSent } = this.options;
     let response: unknown;
     try {
-      response = await sendRequest({ ...item.payload, headers: { 'Idempotency-Key': item.id } });
+      const request = await prepareRequest(item);
+      response = await sendRequest({ ...request, headers: { 'Idempotency-Key': item.id } });
     } catch (error) {
       const failure = getFailure(error);
       const isAlreadyDeleted = item.payload.method === 'delete' && failure.code === 'not_found';

@@ -39,6 +39,12 @@ export class Outbox {
     return this.getItems().find((item) => item.id === itemId);
   }
 
+  findItemsWithFile(localKey: string): OutboxItem[] {
+    return this.getItems().filter((item) =>
+      item.localFiles.some((file) => file.localKey === localKey),
+    );
+  }
+
   async restoreItems(): Promise<void> {
     const entries = await this.storage.readEntries<OutboxItem>(KEY_PREFIX);
     this.publishItems(entries.map((entry) => entry.value));
@@ -59,6 +65,18 @@ export class Outbox {
       const item = this.findItem(itemId);
       if (item) {
         await this.saveItem({ ...item, ...changes });
+      }
+    });
+  }
+
+  /** Stores an upload's result in every item that holds the file. */
+  recordStorageKey(localKey: string, storageKey: string): Promise<void> {
+    return this.runSerially(async () => {
+      for (const item of this.findItemsWithFile(localKey)) {
+        const localFiles = item.localFiles.map((file) =>
+          file.localKey === localKey ? { ...file, storageKey } : file,
+        );
+        await this.saveItem({ ...item, localFiles });
       }
     });
   }

@@ -1,9 +1,21 @@
-import type { Identified, OutboxItem } from './outbox-item';
+import type { ElementPatch, Identified, OutboxItem } from './outbox-item';
 
 export type SyncState = 'pending' | 'rejected';
 
 /** A record as screens show it. `syncState` is absent when the record has no unsent write. */
 export type Synced<Item> = Item & { syncState?: SyncState };
+
+function applyElementPatch(
+  record: Identified,
+  { field, element, isRemoved }: ElementPatch,
+): object {
+  const elements: Identified[] = Reflect.get(record, field);
+  const elementsById = new Map([...elements, element].map((entry) => [entry.id, entry]));
+  if (isRemoved) {
+    elementsById.delete(element.id);
+  }
+  return { [field]: [...elementsById.values()] };
+}
 
 /**
  * Applies outbox items of one resource type to its server records. Applying an item twice equals
@@ -15,7 +27,7 @@ export function overlayPendingItems<Item extends Identified>(
 ): Synced<Item>[] {
   const recordsById = new Map<string, Synced<Item>>(records.map((record) => [record.id, record]));
 
-  for (const { recordId, effect, state, baseRecord, patch } of outboxItems) {
+  for (const { recordId, effect, state, baseRecord, patch, elementPatch } of outboxItems) {
     const currentRecord = recordsById.get(recordId);
     if (state === 'rejected' && effect !== 'create') {
       if (currentRecord) {
@@ -25,9 +37,11 @@ export function overlayPendingItems<Item extends Identified>(
       recordsById.delete(recordId);
     } else {
       const syncState = state === 'pending' ? (currentRecord?.syncState ?? 'pending') : 'rejected';
+      const record = currentRecord ?? (baseRecord as Item);
       recordsById.set(recordId, {
-        ...(currentRecord ?? (baseRecord as Item)),
+        ...record,
         ...patch,
+        ...(elementPatch && applyElementPatch(record, elementPatch)),
         syncState,
       });
     }

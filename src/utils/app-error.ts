@@ -27,3 +27,17 @@ export function getFailure(error: unknown): Failure {
 export function logFailure(error: unknown): void {
   console.warn('Background operation failed:', error);
 }
+
+/** For a download, whose error body is not available. Without `status`, no response arrived. */
+export function createHttpStatusError(status: number | undefined, message: string): AppError {
+  const codesByStatus: Record<number, string> = {
+    401: 'unauthenticated',
+    403: 'forbidden',
+    404: 'not_found',
+  };
+  return new AppError({
+    code: status ? (codesByStatus[status] ?? 'unexpected_error') : 'network_error',
+    status,
+    message,
+  });
+}

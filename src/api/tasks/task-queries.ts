@@ -8,6 +8,7 @@ import { buildRequest, type Schemas } from '../request';
 import { useDomainScope, type DomainScope } from '../scope';
 
 export type Task = Schemas['Task'];
+export type TaskAttachment = Task['attachments'][number];
 export type ChecklistItem = Task['checklist'][number];
 
 export const TASK_STATUSES: Task['status'][] = ['todo', 'in_progress', 'done', 'cancelled'];

@@ -1,8 +1,10 @@
+import { randomUUID } from 'expo-crypto';
 import { buildCommentCreate, type Comment } from '../comments';
+import type { FileInfo } from '../files/file-info';
 import { buildRequest } from '../request';
 import type { DomainScope } from '../scope';
 import type { Write } from '../writes';
-import type { ChecklistItem, Task } from './task-queries';
+import type { ChecklistItem, Task, TaskAttachment } from './task-queries';
 
 export type TaskFields = Pick<
   Task,
@@ -39,6 +41,7 @@ export function buildTaskCreate({ domainId, userId }: DomainScope, input: TaskIn
       ...getStatusInstants(input.status, now),
       domainId,
       creatorId: userId,
+      attachments: [],
       commentCount: 0,
       createdAt: now,
       updatedAt: now,
@@ -92,7 +95,6 @@ export function buildTaskDelete(task: Task): Write<Task> {
 function buildChecklistWrite(
   task: Task,
   item: ChecklistItem,
-  checklist: ChecklistItem[],
   request: Write<Task>['request'],
 ): Write<Task> {
   return {
@@ -101,21 +103,17 @@ function buildChecklistWrite(
     title: item.text,
     subtitle: task.title,
     record: task,
-    patch: { checklist },
+    elementPatch: { field: 'checklist', element: item, isRemoved: request.method === 'delete' },
     request,
   };
 }
 
 export function buildChecklistItemCreate(task: Task, item: ChecklistItem): Write<Task> {
-  const request = buildRequest('put', CHECKLIST_ITEM_PATH, {
-    path: { ...getTaskPath(task), itemId: item.id },
-    body: { text: item.text, done: item.done },
-  });
+  const path = { ...getTaskPath(task), itemId: item.id };
   return buildChecklistWrite(
     task,
     item,
-    [...task.checklist.filter(({ id }) => id !== item.id), item],
-    request,
+    buildRequest('put', CHECKLIST_ITEM_PATH, { path, body: item }),
   );
 }
 
@@ -124,29 +122,54 @@ export function buildChecklistItemUpdate(
   item: ChecklistItem,
   changes: Partial<Omit<ChecklistItem, 'id'>>,
 ): Write<Task> {
-  const request = buildRequest('patch', CHECKLIST_ITEM_PATH, {
-    path: { ...getTaskPath(task), itemId: item.id },
-    body: changes,
-  });
-  const changedItem = { ...item, ...changes };
+  const path = { ...getTaskPath(task), itemId: item.id };
   return buildChecklistWrite(
     task,
-    changedItem,
-    task.checklist.map((other) => (other.id === item.id ? changedItem : other)),
-    request,
+    { ...item, ...changes },
+    buildRequest('patch', CHECKLIST_ITEM_PATH, { path, body: changes }),
   );
 }
 
 export function buildChecklistItemDelete(task: Task, item: ChecklistItem): Write<Task> {
-  const request = buildRequest('delete', CHECKLIST_ITEM_PATH, {
-    path: { ...getTaskPath(task), itemId: item.id },
-  });
-  return buildChecklistWrite(
-    task,
-    item,
-    task.checklist.filter(({ id }) => id !== item.id),
-    request,
-  );
+  const path = { ...getTaskPath(task), itemId: item.id };
+  return buildChecklistWrite(task, item, buildRequest('delete', CHECKLIST_ITEM_PATH, { path }));
+}
+
+export function buildAttachmentCreate(
+  { userId }: DomainScope,
+  task: Task,
+  file: FileInfo,
+): Write<Task> {
+  const attachment: TaskAttachment = { ...file, id: randomUUID(), uploadedBy: userId };
+  return {
+    op: 'task.addAttachment',
+    effect: 'update',
+    title: file.name,
+    subtitle: task.title,
+    record: task,
+    elementPatch: { field: 'attachments', element: attachment },
+    files: [file],
+    request: buildRequest('post', '/domains/{domainId}/tasks/{taskId}/attachments', {
+      path: getTaskPath(task),
+      body: { id: attachment.id, storageKey: file.storageKey },
+    }),
+  };
+}
+
+export function buildAttachmentDelete(task: Task, attachment: TaskAttachment): Write<Task> {
+  return {
+    op: 'task.deleteAttachment',
+    effect: 'update',
+    title: attachment.name,
+    subtitle: task.title,
+    record: task,
+    elementPatch: { field: 'attachments', element: attachment, isRemoved: true },
+    request: buildRequest(
+      'delete',
+      '/domains/{domainId}/tasks/{taskId}/attachments/{attachmentId}',
+      { path: { ...getTaskPath(task), attachmentId: attachment.id } },
+    ),
+  };
 }
 
 export function buildTaskCommentCreate(

@@ -8,6 +8,10 @@ import { Touchable } from '../Touchable';
 interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ColorName;
+  /** Sets the title in bold, for something unread or new. */
+  isEmphasized?: boolean;
+  /** Shown directly after the title, such as a version badge. */
+  titleAccessory?: ReactNode;
   /** A string is shown as a muted caption. */
   subtitle?: ReactNode;
   leading?: ReactNode;
@@ -21,6 +25,8 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   titleColor,
+  isEmphasized,
+  titleAccessory,
   subtitle,
   leading,
   trailing,
@@ -34,9 +40,18 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            variant="rowTitle"
+            color={titleColor}
+            weight={isEmphasized ? 'bold' : undefined}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
         {typeof subtitle === 'string' ? (
           <Text variant="caption" color="textMuted" numberOfLines={2}>
             {subtitle}
@@ -82,5 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   beforeControl: { paddingRight: 0 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
   texts: { flex: 1, gap: 2 },
 });

@@ -10,6 +10,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { createStyles, radius, spacing } from '../../theme';
+import { Button, type Action } from '../Button';
 import { Text } from '../Text';
 import { IsInSheetContext } from './sheet-context';
 
@@ -47,8 +48,9 @@ export function Sheet({
   title,
   onClose,
   isTall,
+  action,
   children,
-}: PropsWithChildren<SheetProps & { isTall?: boolean }>): ReactElement {
+}: PropsWithChildren<SheetProps & { isTall?: boolean; action?: Action }>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -92,9 +94,12 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <Text role="heading" variant="title" numberOfLines={2}>
-            {title}
-          </Text>
+          <View style={styles.header}>
+            <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {action && <Button variant="text" {...action} />}
+          </View>
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
       </BottomSheetScrollView>
@@ -108,6 +113,8 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
   backdrop: { backgroundColor: colors.backdrop },
   handle: {
     alignSelf: 'center',

@@ -26,7 +26,9 @@ export const common = {
   noMatchesMessage: 'Nothing here matches “{{searchText}}”.',
   unknownMember: 'Colleague',
   unassigned: 'Unassigned',
-  tabs: { tasks: 'Tasks', more: 'More' },
+  currency: 'Currency',
+  noAppForLink: 'This phone has no app that can open this.',
+  tabs: { tasks: 'Tasks', calendar: 'Calendar', inbox: 'Inbox', more: 'More' },
   roles: { member: 'Member', manager: 'Manager', admin: 'Admin' },
   presence: { available: 'Available', busy: 'Busy', away: 'Away', off: 'Off' },
   dates: {
@@ -48,6 +50,16 @@ export const common = {
     crashTitle: 'Something went wrong',
     crashMessage: 'Your saved and unsent work is still on this phone.',
     reload: 'Reload',
+  },
+  number: {
+    invalid: 'Enter a number, using digits only.',
+    ambiguous:
+      '“{{text}}” can be read in two ways. Leave out the thousands separator, or use fewer decimals.',
+    tooPrecise_zero: 'Enter a whole number.',
+    tooPrecise_one: 'Use at most one decimal.',
+    tooPrecise_other: 'Use at most {{count}} decimals.',
+    amountRequired: 'Enter the amount.',
+    amountNotPositive: 'The amount must be more than zero.',
   },
   form: {
     discardTitle: 'Discard your changes?',

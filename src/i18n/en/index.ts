@@ -3,6 +3,8 @@ import { commentOperations, comments } from './comments';
 import { common } from './common';
 import { domains } from './domains';
 import { errors } from './errors';
+import { files } from './files';
+import { more } from './more';
 import { sync } from './sync';
 import { taskOperations, tasks } from './tasks';
 
@@ -19,6 +21,8 @@ export const en = {
   common,
   domains,
   errors,
+  files,
+  more,
   operations,
   sync,
   tasks,

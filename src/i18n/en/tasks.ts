@@ -44,6 +44,15 @@ export const tasks = {
     textRequired: 'Say what needs doing.',
     removed: 'Item removed',
   },
+  attachments: {
+    title: 'Attachments',
+    add: 'Attach a file',
+    added_one: 'File attached',
+    added_other: '{{count}} files attached',
+    removeTitle: 'Remove this attachment?',
+    removeMessage: '“{{name}}” will be removed from the task for everyone.',
+    removed: 'Attachment removed',
+  },
   titlePlaceholder: 'What needs doing?',
   descriptionPlaceholder: 'Add details (optional)',
   titleRequired: 'Give the task a title.',
@@ -69,5 +78,7 @@ export const taskOperations = {
   'task.update': 'Task changed',
   'task.complete': 'Task completed',
   'task.updateChecklist': 'Checklist changed',
+  'task.addAttachment': 'New attachment',
+  'task.deleteAttachment': 'Attachment removed',
   'task.delete': 'Task deleted',
 };

@@ -22,6 +22,8 @@ import { useWrites } from '../../hooks/useWrites';
 import { formatDay } from '../../i18n/format-dates';
 import { spacing } from '../../theme';
 import { joinCaption } from '../../utils/text';
+import { AttachButton } from './components/AttachButton';
+import { AttachmentSection } from './components/AttachmentSection';
 import { ChecklistSection } from './components/ChecklistSection';
 import { TaskMenu } from './components/TaskMenu';
 import { TaskProperties } from './components/TaskProperties';
@@ -55,6 +57,7 @@ export function TaskDetailScreen({
       footer={
         <Composer
           draftKey={task.id}
+          leading={task.permissions.canEdit && <AttachButton task={task} />}
           label={t('comments.add')}
           onSend={(body) => sendComment(task, body)}
         />
@@ -93,6 +96,7 @@ export function TaskDetailScreen({
           />
         )}
         <ChecklistSection task={task} />
+        <AttachmentSection task={task} />
         <CommentSection comments={comments} commentCount={task.commentCount} />
         <Text variant="caption" color="textMuted" isCentered style={styles.origin}>
           {joinCaption(

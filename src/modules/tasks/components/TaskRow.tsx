@@ -28,7 +28,7 @@ export const TaskRow = memo(function TaskRow({ task, now, onToggle }: TaskRowPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getMemberName } = useDirectory();
-  const { title, assigneeId, checklist, commentCount, syncState, permissions } = task;
+  const { title, assigneeId, checklist, attachments, commentCount, syncState, permissions } = task;
   const isClosed = task.closedAt !== null;
   const isCancelled = task.status === 'cancelled';
   const badgeLabel = isCancelled
@@ -84,6 +84,9 @@ export const TaskRow = memo(function TaskRow({ task, now, onToggle }: TaskRowPro
               )}
               {commentCount > 0 && (
                 <IconCaption icon="chatbubble-outline" text={String(commentCount)} />
+              )}
+              {attachments.length > 0 && (
+                <IconCaption icon="attach" text={String(attachments.length)} />
               )}
               <SyncMark state={syncState} />
             </View>

@@ -1,0 +1,22 @@
+import { t } from 'i18next';
+import { Linking } from 'react-native';
+import { showToast } from './toast';
+
+/** Builds a mailto: URL in which the address, subject and body stay text. */
+export function buildMailUrl(
+  address: string,
+  fields: { subject?: string; body?: string } = {},
+): string {
+  const recipient = address.split('@').map(encodeURIComponent).join('@');
+  const query = Object.entries(fields)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join('&');
+  return query ? `mailto:${recipient}?${query}` : `mailto:${recipient}`;
+}
+
+/** Opens a mailto:, tel: or sms: URL, and says so if the phone has no app for it. */
+export async function openContactUrl(url: string): Promise<void> {
+  await Linking.openURL(url).catch(() =>
+    showToast({ message: t('common.noAppForLink'), isError: true }),
+  );
+}

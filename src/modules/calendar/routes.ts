@@ -1,0 +1,3 @@
+export type CalendarRoutes = {
+  EventDetail: { eventId: string };
+};

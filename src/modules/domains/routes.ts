@@ -1,0 +1,5 @@
+export type DomainRoutes = {
+  DomainPicker: undefined;
+  Domains: undefined;
+  Administration: undefined;
+};

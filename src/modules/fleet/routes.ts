@@ -1,0 +1,4 @@
+export type FleetRoutes = {
+  Fleet: undefined;
+  VehicleDetail: { vehicleId: string };
+};

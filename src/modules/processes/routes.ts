@@ -1,0 +1,4 @@
+export type ProcessRoutes = {
+  Processes: undefined;
+  ProcessDetail: { processId: string };
+};

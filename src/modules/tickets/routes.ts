@@ -1,0 +1,3 @@
+export type TicketRoutes = {
+  TicketDetail: { ticketId: string };
+};

@@ -1,0 +1,23 @@
+import type { CalendarRoutes } from '../modules/calendar/routes';
+import type { ClaimRoutes } from '../modules/claims/routes';
+import type { DocumentRoutes } from '../modules/documents/routes';
+import type { DomainRoutes } from '../modules/domains/routes';
+import type { FileRoutes } from '../modules/files/routes';
+import type { FleetRoutes } from '../modules/fleet/routes';
+import type { PeopleRoutes } from '../modules/people/routes';
+import type { ProcessRoutes } from '../modules/processes/routes';
+import type { SettingsRoutes } from '../modules/settings/routes';
+import type { TaskRoutes } from '../modules/tasks/routes';
+import type { TicketRoutes } from '../modules/tickets/routes';
+
+export type StackRoutes = { Home: undefined; UnsentChanges: undefined } & CalendarRoutes &
+  ClaimRoutes &
+  DocumentRoutes &
+  DomainRoutes &
+  FileRoutes &
+  FleetRoutes &
+  PeopleRoutes &
+  ProcessRoutes &
+  SettingsRoutes &
+  TaskRoutes &
+  TicketRoutes;

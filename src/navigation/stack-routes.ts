@@ -4,6 +4,7 @@ import type { DocumentRoutes } from '../modules/documents/routes';
 import type { DomainRoutes } from '../modules/domains/routes';
 import type { FileRoutes } from '../modules/files/routes';
 import type { FleetRoutes } from '../modules/fleet/routes';
+import type { NotificationRoutes } from '../modules/notifications/routes';
 import type { PeopleRoutes } from '../modules/people/routes';
 import type { ProcessRoutes } from '../modules/processes/routes';
 import type { SettingsRoutes } from '../modules/settings/routes';
@@ -16,6 +17,7 @@ export type StackRoutes = { Home: undefined; UnsentChanges: undefined } & Calend
   DomainRoutes &
   FileRoutes &
   FleetRoutes &
+  NotificationRoutes &
   PeopleRoutes &
   ProcessRoutes &
   SettingsRoutes &

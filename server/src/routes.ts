@@ -1,6 +1,7 @@
 import type { ApiRouter } from './http/route.js';
 import { addAuthRoutes } from './modules/auth/auth.routes.js';
 import { addDomainRoutes } from './modules/domains/domains.routes.js';
+import { addEventRoutes } from './modules/events/events.routes.js';
 import { addFileRoutes } from './modules/files/files.routes.js';
 import { addHealthRoutes } from './modules/health/health.routes.js';
 import { addMemberRoutes } from './modules/members/members.routes.js';
@@ -12,6 +13,7 @@ export function createApiRouter(): ApiRouter {
   const router: ApiRouter = { routes: [] };
   addAuthRoutes(router);
   addDomainRoutes(router);
+  addEventRoutes(router);
   addFileRoutes(router);
   addHealthRoutes(router);
   addMemberRoutes(router);

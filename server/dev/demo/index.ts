@@ -1,11 +1,13 @@
 import { runInTransaction } from '../../src/database/connection.js';
 import type { FileStorage } from '../../src/storage/file-storage.js';
 import { seedCompany } from './company.js';
+import { seedEvents } from './events.js';
 import { seedTasks } from './tasks.js';
 
 export function seedDemoData(fileStorage: FileStorage): Promise<void> {
   return runInTransaction(async () => {
     const company = await seedCompany(fileStorage);
     await seedTasks(company);
+    await seedEvents(company);
   });
 }

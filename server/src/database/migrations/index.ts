@@ -7,6 +7,7 @@ import { createTasks } from './20270109-0130-create-tasks.js';
 import { createFiles } from './20270109-0140-create-files.js';
 import { createNotifications } from './20270109-0150-create-notifications.js';
 import { createReviewersView } from './20270109-0160-create-reviewers-view.js';
+import { createEvents } from './20270109-0500-create-events.js';
 
 // An explicit list, because a glob records different names for the .ts and the compiled .js files.
 export const migrations: RunnableMigration<Sequelize>[] = [
@@ -17,4 +18,5 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createFiles,
   createNotifications,
   createReviewersView,
+  createEvents,
 ];

@@ -1,6 +1,8 @@
 import type { Sequelize } from 'sequelize';
+import { initializeCalendarEvent } from './calendar-event.js';
 import { initializeComment } from './comment.js';
 import { initializeDomain } from './domain.js';
+import { initializeEventAttendee } from './event-attendee.js';
 import { initializeFileReference } from './file-reference.js';
 import { initializeMembership } from './membership.js';
 import { initializeNotification } from './notification.js';
@@ -11,8 +13,10 @@ import { initializeTeam } from './team.js';
 import { initializeUser } from './user.js';
 
 export function initializeModels(sequelize: Sequelize): void {
+  initializeCalendarEvent(sequelize);
   initializeComment(sequelize);
   initializeDomain(sequelize);
+  initializeEventAttendee(sequelize);
   initializeFileReference(sequelize);
   initializeMembership(sequelize);
   initializeNotification(sequelize);

@@ -1,6 +1,8 @@
+import { removeFromUpcomingEvents } from '../events/event-attendees.service.js';
 import { unassignOpenTasks } from '../tasks/tasks.service.js';
 
 /** Frees the open work of someone whose membership has ended. History keeps their name. */
 export async function releaseOpenWork(domainId: string, userId: string): Promise<void> {
+  await removeFromUpcomingEvents(domainId, userId);
   await unassignOpenTasks(domainId, userId);
 }

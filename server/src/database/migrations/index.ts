@@ -8,6 +8,7 @@ import { createFiles } from './20270109-0140-create-files.js';
 import { createNotifications } from './20270109-0150-create-notifications.js';
 import { createReviewersView } from './20270109-0160-create-reviewers-view.js';
 import { createEvents } from './20270109-0500-create-events.js';
+import { createFleet } from './20270109-0700-create-fleet.js';
 
 // An explicit list, because a glob records different names for the .ts and the compiled .js files.
 export const migrations: RunnableMigration<Sequelize>[] = [
@@ -19,4 +20,5 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createNotifications,
   createReviewersView,
   createEvents,
+  createFleet,
 ];

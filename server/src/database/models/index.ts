@@ -1,4 +1,5 @@
 import type { Sequelize } from 'sequelize';
+import { initializeBooking } from './booking.js';
 import { initializeCalendarEvent } from './calendar-event.js';
 import { initializeComment } from './comment.js';
 import { initializeDomain } from './domain.js';
@@ -11,8 +12,11 @@ import { initializeStoredFile } from './stored-file.js';
 import { initializeTask } from './task.js';
 import { initializeTeam } from './team.js';
 import { initializeUser } from './user.js';
+import { initializeVehicleLog } from './vehicle-log.js';
+import { initializeVehicle } from './vehicle.js';
 
 export function initializeModels(sequelize: Sequelize): void {
+  initializeBooking(sequelize);
   initializeCalendarEvent(sequelize);
   initializeComment(sequelize);
   initializeDomain(sequelize);
@@ -25,4 +29,6 @@ export function initializeModels(sequelize: Sequelize): void {
   initializeTask(sequelize);
   initializeTeam(sequelize);
   initializeUser(sequelize);
+  initializeVehicleLog(sequelize);
+  initializeVehicle(sequelize);
 }

@@ -75,7 +75,6 @@ export function CardList<Item extends { id: string }>({
     entries.length === 0 && query.status === 'ready' && emptyState.action !== undefined;
   return (
     <>
-      {' '}
       <FlashList
         data={entries}
         renderItem={renderEntry}

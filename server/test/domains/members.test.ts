@@ -51,6 +51,15 @@ describe('PATCH /members/:userId', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'last_admin' } });
   });
 
+  it('returns 422 for someone who has left', async () => {
+    const { admin, member } = await createAdminAndMember();
+    await member.client.post('/leave');
+
+    const response = await admin.client.patch(`/members/${member.userId}`, { role: 'admin' });
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'member_unknown' } });
+  });
+
   it('turns a demoted team manager into a team member', async () => {
     const { admin, member: manager } = await createAdminAndMember('manager');
     const team = await createTeam({ domain: admin.domain, managers: [manager] });
@@ -97,5 +106,24 @@ describe('POST /members/:userId/restore', () => {
     await admin.client.post(`/members/${member.userId}/restore`);
 
     expect((await member.client.get('/tasks')).status).toBe(200);
+  });
+
+  it('restores a removed admin as a member', async () => {
+    const { admin, member: secondAdmin } = await createAdminAndMember('admin');
+    await admin.client.delete(`/members/${secondAdmin.userId}`);
+
+    const response = await admin.client.post(`/members/${secondAdmin.userId}/restore`);
+
+    expect(response.body.role).toBe('member');
+  });
+
+  it('only lifts the removal of someone who had left', async () => {
+    const { admin, member } = await createAdminAndMember();
+    await member.client.post('/leave');
+    await admin.client.delete(`/members/${member.userId}`);
+
+    const response = await admin.client.post(`/members/${member.userId}/restore`);
+
+    expect(response.body).toMatchObject({ active: false, isRemoved: false });
   });
 });

@@ -7,6 +7,7 @@ import { createTasks } from './20270109-0130-create-tasks.js';
 import { createFiles } from './20270109-0140-create-files.js';
 import { createNotifications } from './20270109-0150-create-notifications.js';
 import { createReviewersView } from './20270109-0160-create-reviewers-view.js';
+import { addMembershipHasLeft } from './20270109-0350-add-membership-has-left.js';
 import { createEvents } from './20270109-0500-create-events.js';
 import { createFleet } from './20270109-0700-create-fleet.js';
 
@@ -19,6 +20,7 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createFiles,
   createNotifications,
   createReviewersView,
+  addMembershipHasLeft,
   createEvents,
   createFleet,
 ];

@@ -20,6 +20,8 @@ export class Membership extends Model<
   declare active: CreationOptional<boolean>;
   /** An admin ended the membership, so the invite code does not reactivate it. */
   declare isRemoved: CreationOptional<boolean>;
+  /** For an inactive membership: whether the user ended it themselves. */
+  declare hasLeft: CreationOptional<boolean>;
   declare joinedAt: CreationOptional<Date>;
 }
 
@@ -33,6 +35,7 @@ export function initializeMembership(sequelize: Sequelize): void {
       role: DataTypes.TEXT,
       active: { type: DataTypes.BOOLEAN, defaultValue: true },
       isRemoved: { type: DataTypes.BOOLEAN, defaultValue: false },
+      hasLeft: { type: DataTypes.BOOLEAN, defaultValue: false },
       joinedAt: { type: DataTypes.DATE, defaultValue: DataTypes.NOW },
     },
     { sequelize, tableName: 'memberships', timestamps: false },

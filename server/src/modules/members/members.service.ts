@@ -26,8 +26,13 @@ function serializeMember(member: MembershipRow, user: User): MemberResponse {
   };
 }
 
-function findManagedMember(membership: CallerMembership, userId: string): Promise<Membership> {
-  assertAllowed(isAdmin(membership), `manage member ${userId}`);
+async function findManagedMember(
+  membership: CallerMembership,
+  userId: string,
+): Promise<Membership> {
+  // The caller is read again under the lock, because another admin may be demoting or removing them.
+  const caller = await findMembershipForUpdate(membership.domainId, membership.userId);
+  assertAllowed(caller.active && isAdmin(caller), `manage member ${userId}`);
   return findMembershipForUpdate(membership.domainId, userId);
 }
 
@@ -73,13 +78,14 @@ export async function removeMember(membership: CallerMembership, userId: string)
   await endMembership(await findManagedMember(membership, userId), { isRemoved: true });
 }
 
+/** Undoes a removal. Someone who had left before it stays out until they rejoin. */
 export async function restoreMember(
   membership: CallerMembership,
   userId: string,
 ): Promise<MemberResponse> {
   const member = await findManagedMember(membership, userId);
   if (member.isRemoved) {
-    await member.update({ active: true, isRemoved: false, role: 'member' });
+    await member.update({ active: !member.hasLeft, isRemoved: false, role: 'member' });
   }
   return serializeMember(member.get(), await getUser(userId));
 }

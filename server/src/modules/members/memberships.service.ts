@@ -74,7 +74,11 @@ export async function endMembership(
   { isRemoved }: { isRemoved: boolean },
 ): Promise<void> {
   await assertNotLastAdmin(membership);
-  await membership.update({ active: false, isRemoved: membership.isRemoved || isRemoved });
+  await membership.update({
+    active: false,
+    isRemoved: membership.isRemoved || isRemoved,
+    hasLeft: membership.active ? !isRemoved : membership.hasLeft,
+  });
 
   const { domainId, userId } = membership;
   await removeFromTeams(domainId, userId);

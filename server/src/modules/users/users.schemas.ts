@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PRESENCES } from '../../database/models/user.js';
-import { createTextSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema, titleSchema } from '../../http/schemas.js';
 import { LIMITS } from '../../limits.js';
 
 export const emailSchema = createTextSchema(LIMITS.emailLength)
@@ -21,3 +21,18 @@ export const userSchema = z
     presence: z.enum(PRESENCES),
   })
   .meta({ id: 'User' });
+
+export const updateProfileSchema = z
+  .object({ displayName: titleSchema, presence: z.enum(PRESENCES), photoKey: idSchema.nullable() })
+  .partial()
+  .meta({ id: 'UpdateProfileInput' });
+
+export const changePasswordSchema = z
+  .object({
+    currentPassword: z.string().min(1).max(LIMITS.passwordLength),
+    newPassword: newPasswordSchema,
+  })
+  .meta({ id: 'ChangePasswordInput' });
+
+export type UpdateProfileInput = z.infer<typeof updateProfileSchema>;
+export type ChangePasswordInput = z.infer<typeof changePasswordSchema>;

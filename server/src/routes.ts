@@ -1,5 +1,7 @@
 import type { ApiRouter } from './http/route.js';
 import { addAuthRoutes } from './modules/auth/auth.routes.js';
+import { addDocumentRoutes } from './modules/documents/documents.routes.js';
+import { addFolderRoutes } from './modules/documents/folders.routes.js';
 import { addDomainRoutes } from './modules/domains/domains.routes.js';
 import { addEventRoutes } from './modules/events/events.routes.js';
 import { addFileRoutes } from './modules/files/files.routes.js';
@@ -15,6 +17,8 @@ import { addUserRoutes } from './modules/users/users.routes.js';
 export function createApiRouter(): ApiRouter {
   const router: ApiRouter = { routes: [] };
   addAuthRoutes(router);
+  addDocumentRoutes(router);
+  addFolderRoutes(router);
   addDomainRoutes(router);
   addEventRoutes(router);
   addFileRoutes(router);

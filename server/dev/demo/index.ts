@@ -1,6 +1,7 @@
 import { runInTransaction } from '../../src/database/connection.js';
 import type { FileStorage } from '../../src/storage/file-storage.js';
 import { seedCompany } from './company.js';
+import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
 import { seedTasks } from './tasks.js';
 
@@ -8,6 +9,7 @@ export function seedDemoData(fileStorage: FileStorage): Promise<void> {
   return runInTransaction(async () => {
     const company = await seedCompany(fileStorage);
     await seedTasks(company);
+    await seedDocuments(company);
     await seedEvents(company);
   });
 }

@@ -7,6 +7,7 @@ import { createTasks } from './20270109-0130-create-tasks.js';
 import { createFiles } from './20270109-0140-create-files.js';
 import { createNotifications } from './20270109-0150-create-notifications.js';
 import { createReviewersView } from './20270109-0160-create-reviewers-view.js';
+import { createDocuments } from './20270109-0200-create-documents.js';
 import { addMembershipHasLeft } from './20270109-0350-add-membership-has-left.js';
 import { createEvents } from './20270109-0500-create-events.js';
 import { createFleet } from './20270109-0700-create-fleet.js';
@@ -20,6 +21,7 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createFiles,
   createNotifications,
   createReviewersView,
+  createDocuments,
   addMembershipHasLeft,
   createEvents,
   createFleet,

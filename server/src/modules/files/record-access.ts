@@ -1,5 +1,6 @@
 import type { FileRecordType } from '../../database/models/file-reference.js';
 import type { CallerMembership } from '../../http/authentication.js';
+import { canReadAnyDocument } from '../documents/documents.policy.js';
 
 type AccessCheck = (
   membership: CallerMembership,
@@ -10,4 +11,5 @@ type AccessCheck = (
 export const RECORD_ACCESS_CHECKS: Partial<Record<FileRecordType, AccessCheck>> = {
   task: () => true,
   vehicle_log: () => true,
+  document: canReadAnyDocument,
 };

@@ -1,9 +1,9 @@
-import { Transaction, type FindOptions } from 'sequelize';
 import { executeStatement } from '../../database/connection.js';
 import { Team, type TeamRow } from '../../database/models/team.js';
 import type { CallerMembership } from '../../http/authentication.js';
 import { ApiError, assertAllowed, requireRecord } from '../../http/errors.js';
 import { findPage, OLDEST_FIRST, type Page, type PageQuery } from '../../http/pagination.js';
+import { releaseTeamDocuments } from '../documents/document-shares.service.js';
 import { isAdmin, isManagerOrAdmin } from '../domains/domains.policy.js';
 import { requireActiveMembers } from '../members/active-members.js';
 import type { CreateTeamInput, UpdateTeamInput } from './teams.schemas.js';
@@ -31,15 +31,8 @@ export function listTeams(
   return findPage(Team, { where: { domainId }, order: OLDEST_FIRST, page: query });
 }
 
-export async function findTeam(
-  { domainId }: CallerMembership,
-  teamId: string,
-  options?: FindOptions,
-): Promise<Team> {
-  return requireRecord(
-    await Team.findOne({ ...options, where: { domainId, id: teamId } }),
-    `Team ${teamId}`,
-  );
+export async function findTeam({ domainId }: CallerMembership, teamId: string): Promise<Team> {
+  return requireRecord(await Team.findOne({ where: { domainId, id: teamId } }), `Team ${teamId}`);
 }
 
 export async function createTeam(
@@ -63,8 +56,9 @@ export async function updateTeam(
 }
 
 export async function deleteTeam(membership: CallerMembership, teamId: string): Promise<void> {
-  const team = await findTeam(membership, teamId, { lock: Transaction.LOCK.UPDATE });
+  const team = await findTeam(membership, teamId);
   assertAllowed(isAdmin(membership), `delete team ${teamId}`);
+  await releaseTeamDocuments(membership.domainId, teamId);
   await team.destroy();
 }
 

@@ -10,6 +10,8 @@ import { addVehicleLogRoutes } from './modules/fleet/vehicle-logs.routes.js';
 import { addVehicleRoutes } from './modules/fleet/vehicles.routes.js';
 import { addHealthRoutes } from './modules/health/health.routes.js';
 import { addMemberRoutes } from './modules/members/members.routes.js';
+import { addProcessTemplateRoutes } from './modules/processes/process-templates.routes.js';
+import { addProcessRoutes } from './modules/processes/processes.routes.js';
 import { addTaskRoutes } from './modules/tasks/tasks.routes.js';
 import { addTeamRoutes } from './modules/teams/teams.routes.js';
 import { addUserRoutes } from './modules/users/users.routes.js';
@@ -27,6 +29,8 @@ export function createApiRouter(): ApiRouter {
   addVehicleRoutes(router);
   addHealthRoutes(router);
   addMemberRoutes(router);
+  addProcessTemplateRoutes(router);
+  addProcessRoutes(router);
   addTaskRoutes(router);
   addTeamRoutes(router);
   addUserRoutes(router);

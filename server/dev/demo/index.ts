@@ -3,6 +3,7 @@ import type { FileStorage } from '../../src/storage/file-storage.js';
 import { seedCompany } from './company.js';
 import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
+import { seedProcesses } from './processes.js';
 import { seedTasks } from './tasks.js';
 
 export function seedDemoData(fileStorage: FileStorage): Promise<void> {
@@ -11,5 +12,6 @@ export function seedDemoData(fileStorage: FileStorage): Promise<void> {
     await seedTasks(company);
     await seedDocuments(company);
     await seedEvents(company);
+    await seedProcesses(company);
   });
 }

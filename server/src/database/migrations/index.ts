@@ -10,6 +10,8 @@ import { createReviewersView } from './20270109-0160-create-reviewers-view.js';
 import { createDocuments } from './20270109-0200-create-documents.js';
 import { addMembershipHasLeft } from './20270109-0350-add-membership-has-left.js';
 import { createEvents } from './20270109-0500-create-events.js';
+import { createProcesses } from './20270109-0600-create-processes.js';
+import { createStepApproversView } from './20270109-0610-create-step-approvers-view.js';
 import { createFleet } from './20270109-0700-create-fleet.js';
 
 // An explicit list, because a glob records different names for the .ts and the compiled .js files.
@@ -24,5 +26,7 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createDocuments,
   addMembershipHasLeft,
   createEvents,
+  createProcesses,
+  createStepApproversView,
   createFleet,
 ];

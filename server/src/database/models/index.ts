@@ -10,6 +10,8 @@ import { initializeFileReference } from './file-reference.js';
 import { initializeFolder } from './folder.js';
 import { initializeMembership } from './membership.js';
 import { initializeNotification } from './notification.js';
+import { initializeProcessInstance } from './process-instance.js';
+import { initializeProcessTemplate } from './process-template.js';
 import { initializeSession } from './session.js';
 import { initializeStoredFile } from './stored-file.js';
 import { initializeTask } from './task.js';
@@ -30,6 +32,8 @@ export function initializeModels(sequelize: Sequelize): void {
   initializeFolder(sequelize);
   initializeMembership(sequelize);
   initializeNotification(sequelize);
+  initializeProcessInstance(sequelize);
+  initializeProcessTemplate(sequelize);
   initializeSession(sequelize);
   initializeStoredFile(sequelize);
   initializeTask(sequelize);

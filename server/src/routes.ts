@@ -14,6 +14,7 @@ import { addProcessTemplateRoutes } from './modules/processes/process-templates.
 import { addProcessRoutes } from './modules/processes/processes.routes.js';
 import { addTaskRoutes } from './modules/tasks/tasks.routes.js';
 import { addTeamRoutes } from './modules/teams/teams.routes.js';
+import { addTicketRoutes } from './modules/tickets/tickets.routes.js';
 import { addUserRoutes } from './modules/users/users.routes.js';
 
 export function createApiRouter(): ApiRouter {
@@ -33,6 +34,7 @@ export function createApiRouter(): ApiRouter {
   addProcessRoutes(router);
   addTaskRoutes(router);
   addTeamRoutes(router);
+  addTicketRoutes(router);
   addUserRoutes(router);
   return router;
 }

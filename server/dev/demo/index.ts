@@ -5,12 +5,14 @@ import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
 import { seedProcesses } from './processes.js';
 import { seedTasks } from './tasks.js';
+import { seedTickets } from './tickets.js';
 
 export function seedDemoData(fileStorage: FileStorage): Promise<void> {
   return runInTransaction(async () => {
     const company = await seedCompany(fileStorage);
     await seedTasks(company);
     await seedDocuments(company);
+    await seedTickets(company);
     await seedEvents(company);
     await seedProcesses(company);
   });

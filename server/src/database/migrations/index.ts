@@ -9,6 +9,7 @@ import { createNotifications } from './20270109-0150-create-notifications.js';
 import { createReviewersView } from './20270109-0160-create-reviewers-view.js';
 import { createDocuments } from './20270109-0200-create-documents.js';
 import { addMembershipHasLeft } from './20270109-0350-add-membership-has-left.js';
+import { createTickets } from './20270109-0400-create-tickets.js';
 import { createEvents } from './20270109-0500-create-events.js';
 import { createProcesses } from './20270109-0600-create-processes.js';
 import { createStepApproversView } from './20270109-0610-create-step-approvers-view.js';
@@ -25,6 +26,7 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createReviewersView,
   createDocuments,
   addMembershipHasLeft,
+  createTickets,
   createEvents,
   createProcesses,
   createStepApproversView,

@@ -6,6 +6,7 @@ import {
   type InferCreationAttributes,
   type Sequelize,
 } from 'sequelize';
+import type { TicketActivity } from './ticket.js';
 
 export const COMMENT_PARENT_TYPES = ['task', 'ticket', 'process'] as const;
 export type CommentParentType = (typeof COMMENT_PARENT_TYPES)[number];
@@ -18,6 +19,10 @@ export class Comment extends Model<InferAttributes<Comment>, InferCreationAttrib
   declare authorId: string;
   declare body: string;
   declare internal: CreationOptional<boolean>;
+  /** On a ticket: the author logged what the customer said. */
+  declare isFromCustomer: CreationOptional<boolean>;
+  /** On a ticket: the change that this entry records. Its `body` is then empty. */
+  declare activity: CreationOptional<TicketActivity | null>;
   declare createdAt: CreationOptional<Date>;
 }
 
@@ -33,6 +38,8 @@ export function initializeComment(sequelize: Sequelize): void {
       authorId: DataTypes.UUID,
       body: DataTypes.TEXT,
       internal: { type: DataTypes.BOOLEAN, defaultValue: false },
+      isFromCustomer: { type: DataTypes.BOOLEAN, defaultValue: false },
+      activity: DataTypes.JSONB,
       createdAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'comments', updatedAt: false },

@@ -16,6 +16,7 @@ import { initializeSession } from './session.js';
 import { initializeStoredFile } from './stored-file.js';
 import { initializeTask } from './task.js';
 import { initializeTeam } from './team.js';
+import { initializeTicket } from './ticket.js';
 import { initializeUser } from './user.js';
 import { initializeVehicleLog } from './vehicle-log.js';
 import { initializeVehicle } from './vehicle.js';
@@ -38,6 +39,7 @@ export function initializeModels(sequelize: Sequelize): void {
   initializeStoredFile(sequelize);
   initializeTask(sequelize);
   initializeTeam(sequelize);
+  initializeTicket(sequelize);
   initializeUser(sequelize);
   initializeVehicleLog(sequelize);
   initializeVehicle(sequelize);

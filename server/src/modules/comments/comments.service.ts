@@ -9,6 +9,11 @@ export interface CommentParent {
   parentId: string;
 }
 
+export type CommentAuthor = Pick<CallerMembership, 'domainId' | 'userId'>;
+
+export type CommentFields = CreateCommentInput &
+  Partial<Pick<CommentRow, 'internal' | 'isFromCustomer' | 'activity' | 'createdAt'>>;
+
 export function listComments(
   { domainId }: CallerMembership,
   parent: CommentParent,
@@ -18,11 +23,11 @@ export function listComments(
 }
 
 export function createComment(
-  { domainId, userId }: CallerMembership,
+  { domainId, userId }: CommentAuthor,
   parent: CommentParent,
-  input: CreateCommentInput,
+  fields: CommentFields,
 ): Promise<Comment> {
-  return Comment.create({ ...input, ...parent, domainId, authorId: userId });
+  return Comment.create({ ...fields, ...parent, domainId, authorId: userId });
 }
 
 export async function deleteComments(parent: CommentParent): Promise<void> {
@@ -32,7 +37,7 @@ export async function deleteComments(parent: CommentParent): Promise<void> {
 export async function findCommenterIds(parent: CommentParent): Promise<string[]> {
   const comments = await Comment.findAll({
     attributes: ['authorId'],
-    where: { ...parent },
+    where: { ...parent, activity: null },
     group: 'author_id',
     raw: true,
   });

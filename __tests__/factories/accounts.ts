@@ -32,6 +32,7 @@ export function buildDomain({ role = 'member', ...fields } = {}) {
     defaultCurrency: 'EUR',
     createdAt: '2026-01-01T00:00:00.000Z',
     role,
+    unreadCount: 0,
     permissions: {
       canAdminister: role === 'admin',
       canAssignTasks: isManager,

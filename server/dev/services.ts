@@ -2,6 +2,7 @@ import { parseConfig } from '../src/config.js';
 import { createLogger } from '../src/logger.js';
 import type { Services } from '../src/services.js';
 import { FileStorage } from '../src/storage/file-storage.js';
+import { createMemoryPushSender } from './memory-push-sender.js';
 
 export const DEVELOPMENT_JWT_SECRET = 'development-only-secret-of-32-characters';
 
@@ -18,5 +19,6 @@ export function createDevelopmentServices(environment: NodeJS.ProcessEnv): Servi
     config: { ...config, corsOrigins: [/^http:/] },
     logger: createLogger(config.logLevel),
     fileStorage: new FileStorage(config.storageDirectory),
+    pushSender: createMemoryPushSender(),
   };
 }

@@ -11,6 +11,7 @@ export interface Config {
   trustProxyHops: number;
   corsOrigins: (string | RegExp)[];
   logLevel: string;
+  expoAccessToken: string | undefined;
 }
 
 const databaseEnvironmentSchema = z.object({
@@ -24,6 +25,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   CORS_ORIGINS: z.string().default(''),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
 });
 
 /** Returns the process environment, completed with the values in `server/.env`. */
@@ -61,5 +63,6 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     trustProxyHops: values.TRUST_PROXY_HOPS,
     corsOrigins: values.CORS_ORIGINS.split(/[\s,]+/).filter(Boolean),
     logLevel: values.LOG_LEVEL,
+    expoAccessToken: values.EXPO_ACCESS_TOKEN,
   };
 }

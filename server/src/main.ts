@@ -3,6 +3,7 @@ import { closeDatabase, connectDatabase } from './database/connection.js';
 import { assertDatabaseMigrated } from './database/migrator.js';
 import { createLogger } from './logger.js';
 import { runMain, waitForShutdownSignal } from './process.js';
+import { createExpoPushSender } from './push/expo-push-sender.js';
 import { startServer } from './server.js';
 import { FileStorage } from './storage/file-storage.js';
 
@@ -16,6 +17,7 @@ runMain(async () => {
     config,
     logger,
     fileStorage: new FileStorage(config.storageDirectory),
+    pushSender: createExpoPushSender(config.expoAccessToken),
   });
   logger.info({ port: server.port }, 'Server listening');
 

@@ -10,6 +10,8 @@ import { addVehicleLogRoutes } from './modules/fleet/vehicle-logs.routes.js';
 import { addVehicleRoutes } from './modules/fleet/vehicles.routes.js';
 import { addHealthRoutes } from './modules/health/health.routes.js';
 import { addMemberRoutes } from './modules/members/members.routes.js';
+import { addNotificationRoutes } from './modules/notifications/notifications.routes.js';
+import { addPushSettingsRoutes } from './modules/notifications/push-settings.routes.js';
 import { addProcessTemplateRoutes } from './modules/processes/process-templates.routes.js';
 import { addProcessRoutes } from './modules/processes/processes.routes.js';
 import { addTaskRoutes } from './modules/tasks/tasks.routes.js';
@@ -30,6 +32,8 @@ export function createApiRouter(): ApiRouter {
   addVehicleRoutes(router);
   addHealthRoutes(router);
   addMemberRoutes(router);
+  addNotificationRoutes(router);
+  addPushSettingsRoutes(router);
   addProcessTemplateRoutes(router);
   addProcessRoutes(router);
   addTaskRoutes(router);

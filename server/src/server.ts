@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
+import { startJobWorker } from './jobs/job-worker.js';
 import { OperatorError } from './process.js';
 import type { Services } from './services.js';
 
@@ -32,6 +33,14 @@ export async function listenOnPort(
   return { port: (httpServer.address() as AddressInfo).port, stop: stopServer };
 }
 
-export function startServer(services: Services): Promise<RunningServer> {
-  return listenOnPort(createApp(services), services.config.port);
+/** Starts the HTTP server and the job worker. */
+export async function startServer(services: Services): Promise<RunningServer> {
+  const httpServer = await listenOnPort(createApp(services), services.config.port);
+  const jobWorker = startJobWorker(services);
+  return {
+    port: httpServer.port,
+    stop: async () => {
+      await Promise.all([httpServer.stop(), jobWorker.stop()]);
+    },
+  };
 }

@@ -18,7 +18,12 @@ Sequelize.useCLS({
   set: (key: string, value: unknown) => transactionStorage.getStore()?.set(key, value),
 });
 
-let sequelize: Sequelize | undefined;
+interface Connection {
+  sequelize: Sequelize;
+  databaseUrl: string;
+}
+
+let connection: Connection | undefined;
 
 export function createConnectionError(databaseUrl: string, cause: Error): OperatorError {
   const { host, username } = new URL(databaseUrl);
@@ -29,23 +34,32 @@ export function createConnectionError(databaseUrl: string, cause: Error): Operat
 }
 
 export async function connectDatabase(databaseUrl: string): Promise<void> {
-  sequelize = new Sequelize(databaseUrl, {
+  const sequelize = new Sequelize(databaseUrl, {
     logging: false,
     define: { underscored: true },
     pool: { max: POOL_SIZE, acquire: ACQUIRE_TIMEOUT_MS },
     dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
   });
+  connection = { sequelize, databaseUrl };
   initializeModels(sequelize);
   await sequelize.authenticate().catch((error: Error) => {
     throw createConnectionError(databaseUrl, error);
   });
 }
 
-export function getSequelize(): Sequelize {
-  if (!sequelize) {
+function getConnection(): Connection {
+  if (!connection) {
     throw new Error('connectDatabase() must be called before the first query');
   }
-  return sequelize;
+  return connection;
+}
+
+export function getSequelize(): Sequelize {
+  return getConnection().sequelize;
+}
+
+export function getDatabaseUrl(): string {
+  return getConnection().databaseUrl;
 }
 
 export function closeDatabase(): Promise<void> {

@@ -1,7 +1,8 @@
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import type { Sequelize } from 'sequelize';
 import { SequelizeStorage, Umzug } from 'umzug';
 import { OperatorError } from '../process.js';
-import { executeStatement, getSequelize, runInTransaction } from './connection.js';
+import { executeStatement, getDatabaseUrl, getSequelize, runInTransaction } from './connection.js';
 import { migrations } from './migrations/index.js';
 
 export function createMigrator(): Umzug<Sequelize> {
@@ -18,6 +19,8 @@ export function createMigrator(): Umzug<Sequelize> {
 export function migrateDatabase(): Promise<string[]> {
   return runInTransaction(async () => {
     await executeStatement("SELECT pg_advisory_xact_lock(hashtext('worklane_migrations'))");
+    // graphile-worker migrates its own schema, on a connection of its own.
+    await migrateJobQueue({ connectionString: getDatabaseUrl() });
     const appliedMigrations = await createMigrator().up();
     return appliedMigrations.map((migration) => migration.name);
   });

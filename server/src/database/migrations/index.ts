@@ -8,6 +8,7 @@ import { createFiles } from './20270109-0140-create-files.js';
 import { createNotifications } from './20270109-0150-create-notifications.js';
 import { createReviewersView } from './20270109-0160-create-reviewers-view.js';
 import { createDocuments } from './20270109-0200-create-documents.js';
+import { createPushSettings } from './20270109-0300-create-push-settings.js';
 import { addMembershipHasLeft } from './20270109-0350-add-membership-has-left.js';
 import { createTickets } from './20270109-0400-create-tickets.js';
 import { createEvents } from './20270109-0500-create-events.js';
@@ -25,6 +26,7 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createNotifications,
   createReviewersView,
   createDocuments,
+  createPushSettings,
   addMembershipHasLeft,
   createTickets,
   createEvents,

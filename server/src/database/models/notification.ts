@@ -51,6 +51,8 @@ export class Notification extends Model<
   declare createdAt: CreationOptional<Date>;
 }
 
+export type NotificationRow = InferAttributes<Notification>;
+
 export function initializeNotification(sequelize: Sequelize): void {
   Notification.init(
     {

@@ -20,6 +20,7 @@ export const domainSchema = z
     inviteCode: z.string().optional().meta({ description: 'Present for admins only.' }),
     createdAt: instantSchema,
     role: z.enum(ROLES),
+    unreadCount: z.int().meta({ description: "The caller's unread notifications." }),
     permissions: z.object({
       canAdminister: z.boolean(),
       canAssignTasks: z.boolean(),

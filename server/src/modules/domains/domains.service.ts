@@ -12,17 +12,23 @@ import {
   type PageQuery,
 } from '../../http/pagination.js';
 import { activateMembership } from '../members/memberships.service.js';
+import { countUnreadNotifications } from '../notifications/notifications.service.js';
 import { getDomainPermissions, isAdmin } from './domains.policy.js';
 import type { DomainResponse, UpdateDomainInput } from './domains.schemas.js';
 import { generateInviteCode, normalizeInviteCode } from './invite-code.js';
 
 const MAX_JOIN_FAILURES_PER_USER = 10;
 
-function serializeDomain(membership: { role: Role }, domain: DomainRow): DomainResponse {
+function serializeDomain(
+  membership: { role: Role },
+  domain: DomainRow,
+  unreadCounts: Map<string, number>,
+): DomainResponse {
   return {
     ...domain,
     inviteCode: isAdmin(membership) ? domain.inviteCode : undefined,
     role: membership.role,
+    unreadCount: unreadCounts.get(domain.id) ?? 0,
     permissions: getDomainPermissions(membership),
   };
 }
@@ -49,17 +55,23 @@ export async function listDomains(userId: string, query: PageQuery): Promise<Pag
     order: OLDEST_FIRST,
     page: query,
   });
+  const unreadCounts = await countUnreadNotifications(userId);
   return mapPage(page, (domain) =>
     serializeDomain(
       requireRecord(membershipsByDomainId.get(domain.id), `Membership in ${domain.id}`),
       domain,
+      unreadCounts,
     ),
   );
 }
 
 export async function getDomain(membership: CallerMembership): Promise<DomainResponse> {
   const domain = await findDomain(membership.domainId);
-  return serializeDomain(membership, domain.get());
+  return serializeDomain(
+    membership,
+    domain.get(),
+    await countUnreadNotifications(membership.userId),
+  );
 }
 
 export function createDomain(
@@ -80,7 +92,7 @@ export async function joinDomain(userId: string, code: string): Promise<DomainRe
     () => findDomainByInviteCode(code),
   );
   const membership = await runInTransaction(() => activateMembership(domain.id, userId));
-  return serializeDomain(membership, domain.get());
+  return serializeDomain(membership, domain.get(), await countUnreadNotifications(userId));
 }
 
 export async function updateDomain(
@@ -90,7 +102,11 @@ export async function updateDomain(
   assertAllowed(isAdmin(membership), `update domain ${membership.domainId}`);
   const domain = await findDomain(membership.domainId);
   await domain.update(changes);
-  return serializeDomain(membership, domain.get());
+  return serializeDomain(
+    membership,
+    domain.get(),
+    await countUnreadNotifications(membership.userId),
+  );
 }
 
 export function regenerateInviteCode(membership: CallerMembership): Promise<DomainResponse> {

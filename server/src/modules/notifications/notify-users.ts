@@ -1,6 +1,10 @@
 import { Membership } from '../../database/models/membership.js';
 import { Notification, type NotificationType } from '../../database/models/notification.js';
 import type { CallerMembership } from '../../http/authentication.js';
+import { enqueuePush } from './push-delivery.js';
+
+// A push message is limited to 4 KiB, and some records are named by a long description.
+const MAX_TITLE_LENGTH = 255;
 
 interface NotificationInput {
   type: NotificationType;
@@ -25,7 +29,9 @@ export async function notifyUsers(
     where: { domainId, userId: recipientIds, active: true },
     raw: true,
   });
-  await Notification.bulkCreate(
-    recipients.map(({ userId }) => ({ ...fields, domainId, userId, actorId })),
+  const title = [...fields.title].slice(0, MAX_TITLE_LENGTH).join('');
+  const notifications = await Notification.bulkCreate(
+    recipients.map(({ userId }) => ({ ...fields, title, domainId, userId, actorId })),
   );
+  await enqueuePush(notifications);
 }

@@ -1,5 +1,6 @@
 import type { ApiRouter } from './http/route.js';
 import { addAuthRoutes } from './modules/auth/auth.routes.js';
+import { addClaimRoutes } from './modules/claims/claims.routes.js';
 import { addDocumentRoutes } from './modules/documents/documents.routes.js';
 import { addFolderRoutes } from './modules/documents/folders.routes.js';
 import { addDomainRoutes } from './modules/domains/domains.routes.js';
@@ -22,6 +23,7 @@ import { addUserRoutes } from './modules/users/users.routes.js';
 export function createApiRouter(): ApiRouter {
   const router: ApiRouter = { routes: [] };
   addAuthRoutes(router);
+  addClaimRoutes(router);
   addDocumentRoutes(router);
   addFolderRoutes(router);
   addDomainRoutes(router);

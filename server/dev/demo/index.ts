@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../src/database/connection.js';
 import type { FileStorage } from '../../src/storage/file-storage.js';
+import { seedClaims } from './claims.js';
 import { seedCompany } from './company.js';
 import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
@@ -15,5 +16,6 @@ export function seedDemoData(fileStorage: FileStorage): Promise<void> {
     await seedTickets(company);
     await seedEvents(company);
     await seedProcesses(company);
+    await seedClaims(company);
   });
 }

@@ -15,6 +15,7 @@ import { createEvents } from './20270109-0500-create-events.js';
 import { createProcesses } from './20270109-0600-create-processes.js';
 import { createStepApproversView } from './20270109-0610-create-step-approvers-view.js';
 import { createFleet } from './20270109-0700-create-fleet.js';
+import { createClaims } from './20270109-0800-create-claims.js';
 
 // An explicit list, because a glob records different names for the .ts and the compiled .js files.
 export const migrations: RunnableMigration<Sequelize>[] = [
@@ -33,4 +34,5 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createProcesses,
   createStepApproversView,
   createFleet,
+  createClaims,
 ];

@@ -1,6 +1,7 @@
 import type { Sequelize } from 'sequelize';
 import { initializeBooking } from './booking.js';
 import { initializeCalendarEvent } from './calendar-event.js';
+import { initializeClaim } from './claim.js';
 import { initializeComment } from './comment.js';
 import { initializeDocumentVersion } from './document-version.js';
 import { initializeDocument } from './document.js';
@@ -24,6 +25,7 @@ import { initializeVehicle } from './vehicle.js';
 export function initializeModels(sequelize: Sequelize): void {
   initializeBooking(sequelize);
   initializeCalendarEvent(sequelize);
+  initializeClaim(sequelize);
   initializeComment(sequelize);
   initializeDocumentVersion(sequelize);
   initializeDocument(sequelize);

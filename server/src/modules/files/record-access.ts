@@ -1,5 +1,6 @@
 import type { FileRecordType } from '../../database/models/file-reference.js';
 import type { CallerMembership } from '../../http/authentication.js';
+import { canReadAnyClaim } from '../claims/claims.policy.js';
 import { canReadAnyDocument } from '../documents/documents.policy.js';
 
 type AccessCheck = (
@@ -11,5 +12,6 @@ type AccessCheck = (
 export const RECORD_ACCESS_CHECKS: Partial<Record<FileRecordType, AccessCheck>> = {
   task: () => true,
   vehicle_log: () => true,
+  claim: canReadAnyClaim,
   document: canReadAnyDocument,
 };

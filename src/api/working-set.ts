@@ -1,9 +1,15 @@
 import type { DomainScope } from './scope';
+import { prefetchClaims } from './claims/claim-queries';
 import { prefetchEvents } from './events/event-queries';
 import { prefetchBookings } from './fleet/booking-queries';
 import { prefetchTasks } from './tasks/task-queries';
 
 /** Caches what the user is likely to need offline in a domain. */
 export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
-  await Promise.all([prefetchTasks(scope), prefetchEvents(scope), prefetchBookings(scope)]);
+  await Promise.all([
+    prefetchTasks(scope),
+    prefetchEvents(scope),
+    prefetchClaims(scope),
+    prefetchBookings(scope),
+  ]);
 }

@@ -1,4 +1,5 @@
 import { auth } from './auth';
+import { claimOperations, claims } from './claims';
 import { commentOperations, comments } from './comments';
 import { common } from './common';
 import { domains } from './domains';
@@ -9,6 +10,7 @@ import { sync } from './sync';
 import { taskOperations, tasks } from './tasks';
 
 const operations = {
+  ...claimOperations,
   ...commentOperations,
   ...taskOperations,
 };
@@ -17,6 +19,7 @@ export type OperationName = keyof typeof operations;
 
 export const en = {
   auth,
+  claims,
   comments,
   common,
   domains,

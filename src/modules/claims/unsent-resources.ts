@@ -1,0 +1,25 @@
+import { t } from 'i18next';
+import { findClaimBlockedByTrip, queueClaimWithoutTrip } from '../../api/claims/blocked-claims';
+import type { Action } from '../../components/Button';
+import type { RecoveryContext, UnsentResources } from '../../components/sync/unsent-resource';
+import { showErrorToast } from '../../hooks/toast';
+
+function getRecoveryAction({ item, account, navigation }: RecoveryContext): Action | undefined {
+  const blockedClaim = findClaimBlockedByTrip(account, item.recordId);
+  if (blockedClaim) {
+    return {
+      label: t('claims.trip.sendWithout'),
+      onPress: () => queueClaimWithoutTrip(account, blockedClaim).catch(showErrorToast),
+    };
+  }
+  return item.effect === 'create'
+    ? {
+        label: t('common.edit'),
+        onPress: () => navigation.navigate('ClaimForm', { claimId: item.recordId }),
+      }
+    : undefined;
+}
+
+export const claimUnsentResources: UnsentResources = {
+  claim: { icon: 'receipt', tone: 'warning', getRecoveryAction },
+};

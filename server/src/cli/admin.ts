@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { runMain } from '../process.js';
 import { addDomainCommands } from './domain-commands.js';
+import { addImportCommand } from './import/import-command.js';
 import { addUserCommands } from './user-commands.js';
 
 const program = new Command('admin').description(
@@ -8,5 +9,7 @@ const program = new Command('admin').description(
 );
 addUserCommands(program);
 addDomainCommands(program);
+addImportCommand(program);
+program.addHelpText('after', '\nExit codes: 0 on success; 1 on any error, which changes nothing.');
 
 runMain(() => program.parseAsync());

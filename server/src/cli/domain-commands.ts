@@ -1,11 +1,14 @@
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
+import { runInTransaction } from '../database/connection.js';
+import { ROLES, type Role } from '../database/models/membership.js';
 import { currencySchema } from '../http/schemas.js';
 import { domainNameSchema } from '../modules/domains/domains.schemas.js';
 import { createDomain } from '../modules/domains/domains.service.js';
+import { activateMembership, changeRole } from '../modules/members/memberships.service.js';
 import { emailSchema } from '../modules/users/users.schemas.js';
 import { runWithDatabase } from './database.js';
-import { createOptionParser } from './input.js';
-import { findUserByEmail } from './user-commands.js';
+import { createEmailOption, createOptionParser } from './input.js';
+import { findDomainByIdOrName, findUserByEmail } from './lookups.js';
 
 interface CreateDomainOptions {
   name: string;
@@ -25,6 +28,25 @@ async function createDomainWithAdmin({
   console.log(`Created domain ${domain.name} (${domain.id})\nInvite code: ${domain.inviteCode}`);
 }
 
+async function setRole({
+  email,
+  domain,
+  role,
+}: {
+  email: string;
+  domain: string;
+  role: Role;
+}): Promise<void> {
+  await runWithDatabase(async () => {
+    const { id: userId } = await findUserByEmail(email);
+    const { id: domainId } = await findDomainByIdOrName(domain);
+    await runInTransaction(async () =>
+      changeRole(await activateMembership(domainId, userId), role),
+    );
+  });
+  console.log(`${email} has the role ${role} in ${domain}`);
+}
+
 export function addDomainCommands(program: Command): void {
   program
     .command('create-domain')
@@ -42,4 +64,12 @@ export function addDomainCommands(program: Command): void {
       'EUR',
     )
     .action(createDomainWithAdmin);
+
+  program
+    .command('set-role')
+    .description("set a user's role in a domain, and add them to it if necessary")
+    .addOption(createEmailOption())
+    .requiredOption('--domain <id-or-name>', 'the domain')
+    .addOption(new Option('--role <role>', 'the new role').choices(ROLES).makeOptionMandatory())
+    .action(setRole);
 }

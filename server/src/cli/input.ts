@@ -1,9 +1,9 @@
 import { text } from 'node:stream/consumers';
 import promptPassword from '@inquirer/password';
-import { InvalidArgumentError } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import type { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { newPasswordSchema } from '../modules/users/users.schemas.js';
+import { emailSchema, newPasswordSchema } from '../modules/users/users.schemas.js';
 import { OperatorError } from '../process.js';
 
 /** Adapts a zod schema to commander's option parser. */
@@ -15,6 +15,12 @@ export function createOptionParser<Value>(schema: z.ZodType<Value>): (value: str
     }
     return result.data;
   };
+}
+
+export function createEmailOption(): Option {
+  return new Option('--email <email>', 'sign-in e-mail address')
+    .argParser(createOptionParser(emailSchema))
+    .makeOptionMandatory();
 }
 
 /** Prompts for a password on a terminal, and otherwise reads it from standard input. */

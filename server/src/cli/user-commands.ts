@@ -1,21 +1,43 @@
 import type { Command } from 'commander';
+import { runInTransaction, selectRows } from '../database/connection.js';
+import { Session } from '../database/models/session.js';
 import { User } from '../database/models/user.js';
 import { titleSchema } from '../http/schemas.js';
 import { hashPassword } from '../modules/users/passwords.js';
-import { emailSchema } from '../modules/users/users.schemas.js';
 import { OperatorError } from '../process.js';
 import { runWithDatabase } from './database.js';
-import { createOptionParser, readNewPassword } from './input.js';
+import { createEmailOption, createOptionParser, readNewPassword } from './input.js';
+import { findUserByEmail } from './lookups.js';
 
-export async function findUserByEmail(email: string): Promise<User> {
-  const user = await User.findOne({ where: { email } });
-  if (!user) {
-    throw new OperatorError(`No user has the email ${email}. Run create-user first.`);
-  }
-  return user;
+interface UserOptions {
+  email: string;
 }
 
-async function createUser({ email, name }: { email: string; name: string }): Promise<void> {
+function updateAndEndSessions(
+  email: string,
+  changes: Partial<Pick<User, 'passwordHash' | 'disabledAt'>>,
+): Promise<User> {
+  return runInTransaction(async () => {
+    const user = await findUserByEmail(email);
+    await user.update(changes);
+    await Session.destroy({ where: { userId: user.id } });
+    return user;
+  });
+}
+
+function findDomainsWithoutEnabledAdmin(adminId: string): Promise<{ id: string; name: string }[]> {
+  return selectRows(
+    `SELECT domains.id, domains.name
+     FROM domains
+     JOIN memberships ON domain_id = domains.id AND role = 'admin' AND active
+     JOIN users ON users.id = user_id
+     GROUP BY domains.id
+     HAVING bool_or(user_id = $adminId) AND bool_and(disabled_at IS NOT NULL)`,
+    { adminId },
+  );
+}
+
+async function createUser({ email, name }: UserOptions & { name: string }): Promise<void> {
   const passwordHash = await hashPassword(await readNewPassword());
   const user = await runWithDatabase(async () => {
     if (await User.findOne({ where: { email } })) {
@@ -26,11 +48,51 @@ async function createUser({ email, name }: { email: string; name: string }): Pro
   console.log(`Created user ${user.email} (${user.id})`);
 }
 
+async function setPassword({ email }: UserOptions): Promise<void> {
+  const passwordHash = await hashPassword(await readNewPassword());
+  await runWithDatabase(() => updateAndEndSessions(email, { passwordHash }));
+  console.log(`Changed the password of ${email} and ended their sessions`);
+}
+
+async function disableUser({ email }: UserOptions): Promise<void> {
+  const domains = await runWithDatabase(async () => {
+    const user = await updateAndEndSessions(email, { disabledAt: new Date() });
+    return findDomainsWithoutEnabledAdmin(user.id);
+  });
+  console.log(`Disabled ${email} and ended their sessions`);
+  for (const { id, name } of domains) {
+    console.log(`Domain ${name} (${id}) has no admin now. Appoint one with set-role.`);
+  }
+}
+
+async function enableUser({ email }: UserOptions): Promise<void> {
+  await runWithDatabase(async () => (await findUserByEmail(email)).update({ disabledAt: null }));
+  console.log(`Enabled ${email}`);
+}
+
 export function addUserCommands(program: Command): void {
   program
     .command('create-user')
     .description('create an account; the password is prompted for, or read from standard input')
-    .requiredOption('--email <email>', 'sign-in e-mail address', createOptionParser(emailSchema))
+    .addOption(createEmailOption())
     .requiredOption('--name <name>', 'display name', createOptionParser(titleSchema))
     .action(createUser);
+
+  program
+    .command('set-password')
+    .description('set a password, prompted for or read from standard input, and end all sessions')
+    .addOption(createEmailOption())
+    .action(setPassword);
+
+  program
+    .command('disable-user')
+    .description("end all of a user's access at once; their records stay")
+    .addOption(createEmailOption())
+    .action(disableUser);
+
+  program
+    .command('enable-user')
+    .description('let a disabled user sign in again')
+    .addOption(createEmailOption())
+    .action(enableUser);
 }

@@ -1,10 +1,12 @@
 import type { ApiRouter } from './http/route.js';
+import { addApprovalRoutes } from './modules/approvals/approvals.routes.js';
 import { addAuthRoutes } from './modules/auth/auth.routes.js';
 import { addClaimRoutes } from './modules/claims/claims.routes.js';
 import { addDocumentRoutes } from './modules/documents/documents.routes.js';
 import { addFolderRoutes } from './modules/documents/folders.routes.js';
 import { addDomainRoutes } from './modules/domains/domains.routes.js';
 import { addEventRoutes } from './modules/events/events.routes.js';
+import { addExportRoutes } from './modules/exports/exports.routes.js';
 import { addFileRoutes } from './modules/files/files.routes.js';
 import { addBookingRoutes } from './modules/fleet/bookings.routes.js';
 import { addVehicleLogRoutes } from './modules/fleet/vehicle-logs.routes.js';
@@ -15,19 +17,24 @@ import { addNotificationRoutes } from './modules/notifications/notifications.rou
 import { addPushSettingsRoutes } from './modules/notifications/push-settings.routes.js';
 import { addProcessTemplateRoutes } from './modules/processes/process-templates.routes.js';
 import { addProcessRoutes } from './modules/processes/processes.routes.js';
+import { addSearchRoutes } from './modules/search/search.routes.js';
+import { addSummaryRoutes } from './modules/summary/summary.routes.js';
 import { addTaskRoutes } from './modules/tasks/tasks.routes.js';
+import { addTeamStatsRoutes } from './modules/team-stats/team-stats.routes.js';
 import { addTeamRoutes } from './modules/teams/teams.routes.js';
 import { addTicketRoutes } from './modules/tickets/tickets.routes.js';
 import { addUserRoutes } from './modules/users/users.routes.js';
 
 export function createApiRouter(): ApiRouter {
   const router: ApiRouter = { routes: [] };
+  addApprovalRoutes(router);
   addAuthRoutes(router);
   addClaimRoutes(router);
   addDocumentRoutes(router);
   addFolderRoutes(router);
   addDomainRoutes(router);
   addEventRoutes(router);
+  addExportRoutes(router);
   addFileRoutes(router);
   addBookingRoutes(router);
   addVehicleLogRoutes(router);
@@ -38,7 +45,10 @@ export function createApiRouter(): ApiRouter {
   addPushSettingsRoutes(router);
   addProcessTemplateRoutes(router);
   addProcessRoutes(router);
+  addSearchRoutes(router);
+  addSummaryRoutes(router);
   addTaskRoutes(router);
+  addTeamStatsRoutes(router);
   addTeamRoutes(router);
   addTicketRoutes(router);
   addUserRoutes(router);

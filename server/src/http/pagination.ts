@@ -48,16 +48,16 @@ export function mapPage<Row, Item>(page: Page<Row>, mapRow: (row: Row) => Item):
   return { items: page.items.map(mapRow), nextCursor: page.nextCursor };
 }
 
-function encodeCursor(row: Record<string, unknown>, order: PageOrder): string {
-  const values = Object.fromEntries(Object.keys(order.keys).map((key) => [key, row[key]]));
-  return Buffer.from(JSON.stringify(values)).toString('base64url');
+export function encodeCursor(sortValues: unknown[]): string {
+  return Buffer.from(JSON.stringify(sortValues)).toString('base64url');
 }
 
 function decodeCursor(cursor: string, order: PageOrder): CursorValue[] {
   try {
-    return Object.values(
-      z.object(order.keys).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString())),
-    );
+    const values = z
+      .array(z.unknown())
+      .parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    return Object.values(order.keys).map((schema, index) => schema.parse(values[index]));
   } catch {
     throw createValidationError([
       { path: 'cursor', message: 'Expected a nextCursor of this list' },
@@ -100,9 +100,7 @@ export async function findPage<Instance extends Model>(
     raw: true,
   });
   const items = rows.slice(0, page.limit);
-  const lastItem = items.at(-1);
-  return {
-    items,
-    nextCursor: lastItem && rows.length > page.limit ? encodeCursor(lastItem, order) : null,
-  };
+  const lastRow: Record<string, unknown> | undefined = items.at(-1);
+  const sortValues = Object.keys(order.keys).map((key) => lastRow?.[key]);
+  return { items, nextCursor: rows.length > page.limit ? encodeCursor(sortValues) : null };
 }

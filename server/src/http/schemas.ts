@@ -8,8 +8,17 @@ const YEAR_RANGE_MESSAGE = `The year must be between ${MIN_YEAR} and ${MAX_YEAR}
 const CURRENCY_CODES = new Set(currencyCodes.codes());
 
 function hasSupportedYear(isoText: string): boolean {
-  const year = Number(isoText.slice(0, 4));
+  const year = new Date(isoText).getUTCFullYear();
   return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat(undefined, { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 // PostgreSQL stores neither NUL nor a lone surrogate.
@@ -39,6 +48,10 @@ export const titleSchema = createTextSchema(LIMITS.titleLength).min(1);
 export const longTextSchema = createTextSchema(LIMITS.longTextLength);
 export const searchTextSchema = createTextSchema(LIMITS.titleLength);
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+
+export const timeZoneSchema = titleSchema
+  .refine(isTimeZone, 'Expected an IANA time zone')
+  .default('UTC');
 
 export const currencySchema = z
   .string()

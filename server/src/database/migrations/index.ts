@@ -16,6 +16,7 @@ import { createProcesses } from './20270109-0600-create-processes.js';
 import { createStepApproversView } from './20270109-0610-create-step-approvers-view.js';
 import { createFleet } from './20270109-0700-create-fleet.js';
 import { createClaims } from './20270109-0800-create-claims.js';
+import { addOverviewIndexes } from './20270109-0900-add-overview-indexes.js';
 
 // An explicit list, because a glob records different names for the .ts and the compiled .js files.
 export const migrations: RunnableMigration<Sequelize>[] = [
@@ -35,4 +36,5 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createStepApproversView,
   createFleet,
   createClaims,
+  addOverviewIndexes,
 ];

@@ -49,11 +49,9 @@ const editableFieldsSchema = z
     startAt: instantInputSchema,
     endAt: instantInputSchema,
     allDay: z.boolean(),
-    startDate: dateSchema
-      .nullable()
-      .meta({
-        description: 'The first day of an all-day event. By default, derived from startAt.',
-      }),
+    startDate: dateSchema.nullable().meta({
+      description: 'The first day of an all-day event. By default, derived from startAt.',
+    }),
     endDate: dateSchema
       .nullable()
       .meta({ description: 'The last day of an all-day event. By default, derived from endAt.' }),

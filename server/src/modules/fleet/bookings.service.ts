@@ -26,16 +26,19 @@ const FINISHED_ORDER: PageOrder = {
   keys: { tripEndedAt: instantInputSchema, id: idSchema },
 };
 
+export function getDistanceKm({ odometerOut, odometerIn }: BookingRow): number | null {
+  return odometerOut === null || odometerIn === null ? null : odometerIn - odometerOut;
+}
+
 export function serializeBooking(
   membership: CallerMembership,
   booking: BookingRow,
   vehiclePlate: string,
 ): BookingResponse {
-  const { odometerOut, odometerIn } = booking;
   return {
     ...booking,
     vehiclePlate,
-    distanceKm: odometerOut === null || odometerIn === null ? null : odometerIn - odometerOut,
+    distanceKm: getDistanceKm(booking),
     permissions: {
       canStart: canStartTrip(membership, booking),
       canEdit: canEditBooking(membership, booking),

@@ -1,3 +1,4 @@
+import { Op, type WhereOptions } from 'sequelize';
 import type { TaskRow, TaskStatus } from '../../database/models/task.js';
 import { ApiError } from '../../http/errors.js';
 
@@ -20,4 +21,8 @@ export function assertStatusTransition(task: TaskRow, status: TaskStatus): void 
       `Task ${task.id} cannot change from cancelled to done`,
     );
   }
+}
+
+export function buildOverdueCondition(): WhereOptions<TaskRow> {
+  return { closedAt: null, dueSortAt: { [Op.lt]: new Date() } };
 }

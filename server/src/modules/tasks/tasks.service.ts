@@ -15,7 +15,7 @@ import { deleteComments } from '../comments/comments.service.js';
 import { detachFiles } from '../files/file-references.js';
 import { findActiveMembers, requireActiveMembers } from '../members/active-members.js';
 import { notifyUsers } from '../notifications/notify-users.js';
-import { assertStatusTransition, buildStatusFields } from './task-status.js';
+import { assertStatusTransition, buildOverdueCondition, buildStatusFields } from './task-status.js';
 import {
   buildTeamScope,
   canAssignUser,
@@ -85,7 +85,7 @@ function buildSelection(
       return { conditions: [scope, { closedAt: null }], order: DUE_ORDER };
     case 'overdue':
       return {
-        conditions: [scope, { closedAt: null, dueSortAt: { [Op.lt]: new Date() } }],
+        conditions: [scope, buildOverdueCondition()],
         order: DUE_ORDER,
       };
     case 'done':

@@ -2,6 +2,7 @@ import type { DomainScope } from './scope';
 import { prefetchClaims } from './claims/claim-queries';
 import { prefetchEvents } from './events/event-queries';
 import { prefetchBookings } from './fleet/booking-queries';
+import { prefetchVehicles } from './fleet/vehicle-queries';
 import { prefetchTasks } from './tasks/task-queries';
 
 /** Caches what the user is likely to need offline in a domain. */
@@ -11,5 +12,6 @@ export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
     prefetchEvents(scope),
     prefetchClaims(scope),
     prefetchBookings(scope),
+    prefetchVehicles(scope),
   ]);
 }

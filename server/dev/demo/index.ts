@@ -4,6 +4,7 @@ import { seedClaims } from './claims.js';
 import { seedCompany } from './company.js';
 import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
+import { seedFleet } from './fleet.js';
 import { seedProcesses } from './processes.js';
 import { seedTasks } from './tasks.js';
 import { seedTickets } from './tickets.js';
@@ -16,6 +17,7 @@ export function seedDemoData(fileStorage: FileStorage): Promise<void> {
     await seedTickets(company);
     await seedEvents(company);
     await seedProcesses(company);
+    await seedFleet(company);
     await seedClaims(company);
   });
 }

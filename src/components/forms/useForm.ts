@@ -6,7 +6,10 @@ import { describeError } from '../../i18n/describe-failure';
 interface FormOptions<Values, Output> {
   /** Read once, so that a refetch never overwrites what the user has typed. */
   initialValues: Values;
-  schema: z.ZodType<Output>;
+  /** A function builds the schema from the values, for a rule that depends on another field. */
+  schema: z.ZodType<Output> | ((values: Values) => z.ZodType<Output>);
+  /** Asks about values that are valid but unlikely. If it resolves to false, the form stays open. */
+  confirmSubmit?: (output: Output) => Promise<boolean>;
   /** Receives the parsed values. A thrown error is shown in the form, which stays open. */
   onSubmit: (output: Output, initialValues: Values) => Promise<unknown>;
 }
@@ -15,7 +18,7 @@ export interface FormState {
   isDirty: boolean;
   isSubmitting: boolean;
   isSubmitted: boolean;
-  /** Counts the submissions that ended with a field error or `submitError`. */
+  /** Counts the submissions that ended with a field error, `submitError` or no confirmation. */
   failedSubmitCount: number;
   submitError: string | undefined;
   submit: () => void;
@@ -46,6 +49,7 @@ function validateValues<Values>(schema: z.ZodType, values: Values): FormikErrors
 export function useForm<Values extends FormikValues, Output>({
   initialValues,
   schema,
+  confirmSubmit,
   onSubmit,
 }: FormOptions<Values, Output>): Form<Values> {
   const [firstValues] = useState(initialValues);
@@ -55,11 +59,19 @@ export function useForm<Values extends FormikValues, Output>({
   // A ref, because a second tap can arrive before the render that disables the button.
   const isLockedRef = useRef(false);
 
+  function getSchema(values: Values): z.ZodType<Output> {
+    return typeof schema === 'function' ? schema(values) : schema;
+  }
+
   const formik = useFormik<Values>({
     initialValues: firstValues,
-    validate: (values) => validateValues(schema, values),
+    validate: (values) => validateValues(getSchema(values), values),
     onSubmit: async (values) => {
-      await onSubmit(schema.parse(values), firstValues);
+      const output = getSchema(values).parse(values);
+      if (confirmSubmit && !(await confirmSubmit(output))) {
+        return false;
+      }
+      await onSubmit(output, firstValues);
       return true;
     },
   });

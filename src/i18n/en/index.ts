@@ -5,6 +5,7 @@ import { common } from './common';
 import { domains } from './domains';
 import { errors } from './errors';
 import { files } from './files';
+import { fleet, fleetOperations } from './fleet';
 import { more } from './more';
 import { sync } from './sync';
 import { taskOperations, tasks } from './tasks';
@@ -12,6 +13,7 @@ import { taskOperations, tasks } from './tasks';
 const operations = {
   ...claimOperations,
   ...commentOperations,
+  ...fleetOperations,
   ...taskOperations,
 };
 
@@ -25,6 +27,7 @@ export const en = {
   domains,
   errors,
   files,
+  fleet,
   more,
   operations,
   sync,

@@ -1,6 +1,7 @@
 import { claimScreens } from './claim-screens';
 import { domainScreens } from './domain-screens';
 import { fileScreens } from './file-screens';
+import { fleetScreens } from './fleet-screens';
 import { taskScreens } from './task-screens';
 
 export const moduleScreens = (
@@ -8,6 +9,7 @@ export const moduleScreens = (
     {claimScreens}
     {domainScreens}
     {fileScreens}
+    {fleetScreens}
     {taskScreens}
   </>
 );

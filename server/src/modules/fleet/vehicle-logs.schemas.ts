@@ -11,10 +11,16 @@ import {
 import { fileInfoSchema } from '../files/files.schemas.js';
 import { odometerSchema, vehicleParamsSchema } from './vehicles.schemas.js';
 
+const NON_ZERO_MESSAGE = 'Expected more than 0';
+
+function isNonZero(decimalText: string): boolean {
+  return Number(decimalText) !== 0;
+}
+
 const litresSchema = z
   .string()
   .regex(/^\d{1,4}(\.\d{1,2})?$/, 'Expected a decimal string below 10000 with at most two decimals')
-  .refine((litres) => Number(litres) !== 0, 'Expected more than 0');
+  .refine(isNonZero, NON_ZERO_MESSAGE);
 
 export const vehicleLogParamsSchema = vehicleParamsSchema.extend({ logId: idSchema });
 
@@ -41,7 +47,7 @@ export const vehicleLogSchema = z
 const editableFieldsSchema = z.object({
   type: z.enum(VEHICLE_LOG_TYPES),
   date: dateSchema,
-  amount: amountSchema,
+  amount: amountSchema.refine(isNonZero, NON_ZERO_MESSAGE),
   currency: currencySchema
     .optional()
     .meta({ description: "A new log defaults to the domain's currency." }),

@@ -4,6 +4,7 @@ import {
   createTextSchema,
   domainParamsSchema,
   idSchema,
+  instantSchema,
   searchTextSchema,
   titleSchema,
 } from '../../http/schemas.js';
@@ -31,6 +32,7 @@ export const vehicleSchema = z
       .boolean()
       .meta({ description: 'Also set while an active trip makes the status in_use.' }),
     isArchived: z.boolean(),
+    updatedAt: instantSchema,
     permissions: z.object({ canEdit: z.boolean() }),
   })
   .meta({ id: 'Vehicle' });

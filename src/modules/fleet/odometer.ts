@@ -1,0 +1,45 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+import { createNumberSchema } from '../../components/forms/number-schemas';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { formatKilometres } from './fleet-appearance';
+
+const MAX_ODOMETER_KM = 9_999_999;
+const MAX_LIKELY_INCREASE_KM = 2000;
+
+export function createOdometerSchema(): z.ZodType<number, string> {
+  return createNumberSchema({
+    maxDecimals: 0,
+    requiredMessage: t('fleet.odometer.required'),
+    tooPreciseMessage: t('fleet.odometer.notWhole'),
+  })
+    .transform(Number)
+    .refine(
+      (readingKm) => readingKm >= 0 && readingKm <= MAX_ODOMETER_KM,
+      t('fleet.odometer.outOfRange', { limit: formatKilometres(MAX_ODOMETER_KM) }),
+    );
+}
+
+/** Returns a function that accepts a likely reading at once, and asks the user about any other. */
+export function useReadingConfirmation(): (
+  readingKm: number,
+  previousKm: number,
+) => Promise<boolean> {
+  const requestConfirmation = useConfirmation();
+  return async (readingKm, previousKm) => {
+    const increaseKm = readingKm - previousKm;
+    if (increaseKm >= 0 && increaseKm <= MAX_LIKELY_INCREASE_KM) {
+      return true;
+    }
+    return requestConfirmation({
+      title: t('fleet.odometer.confirmTitle', { odometer: formatKilometres(readingKm) }),
+      message: t(increaseKm < 0 ? 'fleet.odometer.lowerMessage' : 'fleet.odometer.higherMessage', {
+        difference: formatKilometres(Math.abs(increaseKm)),
+        previous: formatKilometres(previousKm),
+      }),
+      confirmLabel: t('fleet.odometer.confirm'),
+      cancelLabel: t('fleet.odometer.correct'),
+      isDestructive: false,
+    });
+  };
+}

@@ -1,6 +1,8 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { OutboxItem } from '../offline/outbox-item';
+import { expandRelatedChange } from '../offline/related-change';
 import type { Account } from './account';
 import { useAccount, useDomainScope } from './scope';
 
@@ -9,22 +11,30 @@ export function useOutboxItems(): OutboxItem[] {
   return useStore(useAccount().outbox.store, (state) => state.items);
 }
 
-function useDomainOutboxItems(matchesItem: (item: OutboxItem) => boolean): OutboxItem[] {
+function useDomainOutboxItems(field: 'resourceType' | 'recordId', value: string): OutboxItem[] {
   const { account, domainId } = useDomainScope();
-  return useStore(
+  const items = useStore(
     account.outbox.store,
     useShallow((state) =>
-      state.items.filter((item) => item.domainId === domainId && matchesItem(item)),
+      state.items.filter(
+        (item) =>
+          item.domainId === domainId &&
+          expandRelatedChange(item).some((change) => change[field] === value),
+      ),
     ),
+  );
+  return useMemo(
+    () => items.flatMap(expandRelatedChange).filter((change) => change[field] === value),
+    [items, field, value],
   );
 }
 
 export function useResourceOutboxItems(resourceType: string): OutboxItem[] {
-  return useDomainOutboxItems((item) => item.resourceType === resourceType);
+  return useDomainOutboxItems('resourceType', resourceType);
 }
 
 export function useRecordOutboxItems(recordId: string): OutboxItem[] {
-  return useDomainOutboxItems((item) => item.recordId === recordId);
+  return useDomainOutboxItems('recordId', recordId);
 }
 
 export function retryOutboxItem(account: Account, item: OutboxItem): Promise<void> {

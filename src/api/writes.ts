@@ -6,6 +6,7 @@ import {
   type OutboxWrite,
 } from '../offline/outbox-item';
 import type { Synced } from '../offline/pending-overlay';
+import type { RelatedChange } from '../offline/related-change';
 import { waitForItem } from '../offline/wait-for-item';
 import { AppError } from '../utils/app-error';
 import { isOnline } from './connectivity';
@@ -29,6 +30,7 @@ export interface Write<Item extends Identified> extends Pick<
   /** The files whose keys the request's body holds. Those that are still local are uploaded first. */
   files?: FileInfo[];
   supersededOps?: OperationName[];
+  relatedChange?: RelatedChange;
 }
 
 export type WriteOutcome = 'sent' | 'queued';

@@ -1,5 +1,6 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { HttpRequest, Identified, OutboxItem } from './outbox-item';
+import { buildRelatedItem, type ItemWithRelatedChange } from './related-change';
 
 export interface Page<Item> {
   items: Item[];
@@ -82,8 +83,7 @@ function isIdentified(response: unknown): response is Identified {
   return typeof response === 'object' && response !== null && 'id' in response;
 }
 
-/** Writes a sent item's response into its record's query and its resource's cached lists. */
-export async function applyResponseToCache(
+async function cacheWrittenRecord(
   queryClient: QueryClient,
   item: OutboxItem,
   response: unknown,
@@ -104,5 +104,19 @@ export async function applyResponseToCache(
       (data) => data && replaceInList(data, recordId, listedRecord),
       { updatedAt: state.dataUpdatedAt },
     );
+  }
+}
+
+/** Writes a sent item's response into the queries and cached lists of the records that it changed. */
+export async function applyResponseToCache(
+  queryClient: QueryClient,
+  item: ItemWithRelatedChange,
+  response: unknown,
+): Promise<void> {
+  await cacheWrittenRecord(queryClient, item, response);
+  const { relatedChange } = item;
+  if (relatedChange && isIdentified(response)) {
+    const relatedRecord: unknown = Reflect.get(response, relatedChange.responseField);
+    await cacheWrittenRecord(queryClient, buildRelatedItem(item, relatedChange), relatedRecord);
   }
 }

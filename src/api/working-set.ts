@@ -4,11 +4,13 @@ import { prefetchEvents } from './events/event-queries';
 import { prefetchBookings } from './fleet/booking-queries';
 import { prefetchVehicles } from './fleet/vehicle-queries';
 import { prefetchTasks } from './tasks/task-queries';
+import { prefetchTickets } from './tickets/ticket-queries';
 
 /** Caches what the user is likely to need offline in a domain. */
 export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
   await Promise.all([
     prefetchTasks(scope),
+    prefetchTickets(scope),
     prefetchEvents(scope),
     prefetchClaims(scope),
     prefetchBookings(scope),

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, useTheme, type ColorName } from '../theme';
+import { radius, sizes, toneColors, useTheme, type ColorName, type Tone } from '../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,6 +33,11 @@ interface ChipProps extends Action {
   placement: ChipPlacement;
   /** Without it, the chip is a button rather than a choice. */
   isSelected?: boolean;
+  /** Replaces the placement's colours. */
+  tone?: Tone;
+  /** Replaces the label for screen readers. */
+  accessibilityLabel?: string;
+  leading?: ReactNode;
   icon?: IconName;
   trailingIcon?: IconName;
   count?: string;
@@ -43,27 +48,29 @@ export function Chip({
   onPress,
   placement,
   isSelected,
+  tone,
+  accessibilityLabel = label,
+  leading,
   icon,
   trailingIcon,
   count,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
-  const {
-    foreground,
-    background,
-    border = background,
-  } = PLACEMENT_COLORS[placement][isSelected ? 'selected' : 'unselected'];
+  const placementColors = PLACEMENT_COLORS[placement][isSelected ? 'selected' : 'unselected'];
+  const chipColors: ChipColors = tone ? toneColors[tone] : placementColors;
+  const { foreground, background, border = background } = chipColors;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      aria-label={count ? `${label}, ${count}` : label}
+      aria-label={count ? `${accessibilityLabel}, ${count}` : accessibilityLabel}
       onPress={() => onPress()}
       style={styles.target}
     >
       <View
         style={[styles.chip, { backgroundColor: colors[background], borderColor: colors[border] }]}
       >
+        {leading}
         {icon && <Icon name={icon} size={15} color={foreground} />}
         <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
           {label}

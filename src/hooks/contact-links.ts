@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { showToast } from './toast';
 
 /** Builds a mailto: URL in which the address, subject and body stay text. */
@@ -12,6 +12,12 @@ export function buildMailUrl(
     .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
     .join('&');
   return query ? `mailto:${recipient}?${query}` : `mailto:${recipient}`;
+}
+
+/** Builds an sms: URL in which the body stays text. `phoneNumber` holds only digits and a plus. */
+export function buildSmsUrl(phoneNumber: string, body: string): string {
+  const separator = Platform.OS === 'ios' ? '&' : '?';
+  return `sms:${phoneNumber}${separator}body=${encodeURIComponent(body)}`;
 }
 
 /** Opens a mailto:, tel: or sms: URL, and says so if the phone has no app for it. */

@@ -7,21 +7,26 @@ import { logFailure } from '../utils/app-error';
 export function useDraft(draftKey: string): [text: string, setText: (text: string) => void] {
   const { account, domainId } = useDomainScope();
   const storageKey = `${getDomainKeyPrefix(domainId)}drafts/${draftKey}`;
-  const [text, setText] = useState('');
+  // Stored per key, so that a changed `draftKey` never shows the previous key's text.
+  const [textsByKey, setTextsByKey] = useState<Record<string, string>>({});
 
   useEffect(() => {
     account.storage
       .readValue<string>(storageKey)
-      .then((storedText = '') => setText((typedText) => typedText || storedText), logFailure);
+      .then(
+        (storedText = '') =>
+          setTextsByKey((typedTexts) => ({ [storageKey]: storedText, ...typedTexts })),
+        logFailure,
+      );
   }, [account, storageKey]);
 
   function saveText(newText: string): void {
-    setText(newText);
+    setTextsByKey((texts) => ({ ...texts, [storageKey]: newText }));
     const write = newText
       ? account.storage.writeValue(storageKey, newText)
       : account.storage.removeValue(storageKey);
     write.catch(logFailure);
   }
 
-  return [text, saveText];
+  return [textsByKey[storageKey] ?? '', saveText];
 }

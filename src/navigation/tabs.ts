@@ -1,5 +1,6 @@
 import { MoreScreen } from '../modules/more/MoreScreen';
 import { TasksScreen } from '../modules/tasks/TasksScreen';
+import { InboxScreen } from '../modules/tickets/InboxScreen';
 
 export const TABS = [
   {
@@ -8,5 +9,6 @@ export const TABS = [
     icon: 'checkmark-circle',
     component: TasksScreen,
   },
+  { name: 'Inbox', titleKey: 'common.tabs.inbox', icon: 'file-tray', component: InboxScreen },
   { name: 'More', titleKey: 'common.tabs.more', icon: 'grid', component: MoreScreen },
 ] as const;

@@ -2,10 +2,12 @@ import type { UnsentResources } from '../components/sync/unsent-resource';
 import { claimUnsentResources } from '../modules/claims/unsent-resources';
 import { fleetUnsentResources } from '../modules/fleet/unsent-resources';
 import { taskUnsentResources } from '../modules/tasks/unsent-resources';
+import { ticketUnsentResources } from '../modules/tickets/unsent-resources';
 
 export const unsentResources: UnsentResources = {
   comment: { icon: 'chatbubble', tone: 'info' },
   ...claimUnsentResources,
   ...fleetUnsentResources,
   ...taskUnsentResources,
+  ...ticketUnsentResources,
 };

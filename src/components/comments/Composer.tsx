@@ -13,11 +13,19 @@ interface ComposerProps {
   draftKey: string;
   label: string;
   leading?: ReactNode;
+  /** Tints the field like an internal note, so that it can't be mistaken for a reply. */
+  isInternal?: boolean;
   /** Resolves to whether the text was saved. If not, it stays in the field. */
   onSend: (text: string) => Promise<boolean>;
 }
 
-export function Composer({ draftKey, label, leading, onSend }: ComposerProps): ReactElement {
+export function Composer({
+  draftKey,
+  label,
+  leading,
+  isInternal,
+  onSend,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [text, setText] = useDraft(draftKey);
@@ -48,7 +56,7 @@ export function Composer({ draftKey, label, leading, onSend }: ComposerProps): R
           placeholder={label}
           value={text}
           onChangeText={setText}
-          style={styles.input}
+          style={[styles.input, isInternal && styles.internal]}
         />
         <IconButton
           icon="arrow-up-circle"
@@ -75,4 +83,5 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.controlBorder,
   },
+  internal: { borderColor: colors.warning, backgroundColor: colors.warningTint },
 }));

@@ -9,12 +9,14 @@ import { fleet, fleetOperations } from './fleet';
 import { more } from './more';
 import { sync } from './sync';
 import { taskOperations, tasks } from './tasks';
+import { ticketOperations, tickets } from './tickets';
 
 const operations = {
   ...claimOperations,
   ...commentOperations,
   ...fleetOperations,
   ...taskOperations,
+  ...ticketOperations,
 };
 
 export type OperationName = keyof typeof operations;
@@ -32,4 +34,5 @@ export const en = {
   operations,
   sync,
   tasks,
+  tickets,
 };

@@ -1,3 +1,5 @@
 export type TicketRoutes = {
   TicketDetail: { ticketId: string };
+  /** Edits `ticketId`, or creates a ticket. */
+  TicketForm: { ticketId?: string };
 };

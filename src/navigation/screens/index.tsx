@@ -3,6 +3,7 @@ import { domainScreens } from './domain-screens';
 import { fileScreens } from './file-screens';
 import { fleetScreens } from './fleet-screens';
 import { taskScreens } from './task-screens';
+import { ticketScreens } from './ticket-screens';
 
 export const moduleScreens = (
   <>
@@ -11,5 +12,6 @@ export const moduleScreens = (
     {fileScreens}
     {fleetScreens}
     {taskScreens}
+    {ticketScreens}
   </>
 );

@@ -13,6 +13,7 @@ type Root = 'documents' | 'cache';
 export class AccountFiles {
   /** An open form or viewer can still hold the local key of a file that has been uploaded. */
   private readonly storageKeysByLocalKey = new Map<string, string>();
+  private readonly offlineDownloadsByDirectory = new Map<string, AbortController>();
   private readonly accountPath: string;
 
   constructor(
@@ -109,17 +110,28 @@ export class AccountFiles {
     return this.requireFileUri(directory);
   }
 
-  async saveOfflineCopy(domainId: string, file: FileLocator, transfer?: Transfer): Promise<void> {
+  async saveOfflineCopy(
+    domainId: string,
+    file: FileLocator,
+    { signal, onProgress }: Transfer,
+  ): Promise<void> {
     const directory = this.getCopyDirectory('documents', domainId, file.storageKey);
-    if (!(await this.fileStore.findFileUri(directory))) {
-      await this.fileStore.copyFile(
-        await this.loadFile(domainId, file, transfer),
-        directory,
-        file.name,
-      );
-      await this.fileStore.removeDirectory(
-        this.getCopyDirectory('cache', domainId, file.storageKey),
-      );
+    const abortController = new AbortController();
+    signal?.addEventListener('abort', () => abortController.abort());
+    this.offlineDownloadsByDirectory.set(directory, abortController);
+    try {
+      if (!(await this.fileStore.findFileUri(directory))) {
+        const uri = await this.loadFile(domainId, file, {
+          signal: abortController.signal,
+          onProgress,
+        });
+        await this.fileStore.copyFile(uri, directory, file.name);
+        await this.fileStore.removeDirectory(
+          this.getCopyDirectory('cache', domainId, file.storageKey),
+        );
+      }
+    } finally {
+      this.offlineDownloadsByDirectory.delete(directory);
     }
   }
 
@@ -144,6 +156,12 @@ export class AccountFiles {
   }
 
   private async removeFromRoots(path: string): Promise<void> {
+    // A download that completed later would create its directory again.
+    for (const [directory, abortController] of this.offlineDownloadsByDirectory) {
+      if (directory.startsWith(`documents/${path}/`)) {
+        abortController.abort();
+      }
+    }
     await this.fileStore.removeDirectory(`documents/${path}`);
     await this.fileStore.removeDirectory(`cache/${path}`);
   }

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DOCUMENT_SORTS } from '../../../api/documents/document-queries';
+import type { Folder } from '../../../api/documents/folder-queries';
+import { FilePickerSheet } from '../../../components/files/FilePickerSheet';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/screen/Screen';
+import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { useDocumentSort } from '../useDocumentSort';
+import { useFolderContents } from '../useFolderContents';
+import { useOpenFolder } from '../useOpenFolder';
+import { useUploadFiles } from '../useUploadFiles';
+import { Breadcrumbs } from './Breadcrumbs';
+import { EntryList } from './EntryList';
+import { FolderMenu } from './FolderMenu';
+import { Shortcuts } from './Shortcuts';
+
+const MAX_FILES_PER_SELECTION = 50;
+
+/** The contents of `folder`, or of the top level. */
+export function FolderView({ folder }: { folder?: Folder }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const folderId = folder?.id ?? null;
+  const { sort, setSort } = useDocumentSort();
+  const { subfolders, documents } = useFolderContents(folderId, sort);
+  const openFolder = useOpenFolder();
+  const uploadFiles = useUploadFiles(folderId);
+  const [openSheet, setOpenSheet] = useState<'add' | 'sort'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  const title = folder?.name ?? t('documents.title');
+  const addAction = { label: t('documents.add'), onPress: () => setOpenSheet('add') };
+  const emptyTextGroup = folder ? 'folders' : 'documents';
+  return (
+    <Screen
+      title={title}
+      headerRight={
+        <View style={styles.headerButtons}>
+          <IconButton
+            icon="search-outline"
+            label={t('documents.searchLabel')}
+            onPress={() => navigation.navigate('DocumentSearch')}
+          />
+          {folder && (
+            <FolderMenu
+              folder={folder}
+              hasContents={subfolders.length + documents.items.length > 0}
+            />
+          )}
+        </View>
+      }
+      subheader={folder && <Breadcrumbs folderId={folderId} onSelect={openFolder} />}
+    >
+      <EntryList
+        header={folder ? undefined : <Shortcuts />}
+        folders={subfolders}
+        documents={documents}
+        documentsHeader={{
+          title: t('documents.files'),
+          action: { label: t(`documents.sorts.${sort}`), onPress: () => setOpenSheet('sort') },
+        }}
+        empty={{
+          icon: 'folder-open-outline',
+          title: t(`${emptyTextGroup}.empty.title`),
+          message: t(`${emptyTextGroup}.empty.message`),
+          action: addAction,
+        }}
+        floatingAction={addAction}
+      />
+      {openSheet === 'add' && (
+        <FilePickerSheet
+          title={t('documents.addTo', { name: title })}
+          purpose="file"
+          maxCount={MAX_FILES_PER_SELECTION}
+          extraActions={[
+            {
+              icon: 'folder-outline',
+              label: t('folders.newFolder'),
+              onPress: () => navigation.navigate('FolderForm', { parentId: folder?.id }),
+            },
+          ]}
+          onPicked={uploadFiles}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'sort' && (
+        <OptionSheet
+          title={t('documents.sortTitle')}
+          options={DOCUMENT_SORTS.map((value) => ({ value, label: t(`documents.sorts.${value}`) }))}
+          value={sort}
+          onChange={setSort}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row' },
+});

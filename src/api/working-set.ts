@@ -1,5 +1,7 @@
 import type { DomainScope } from './scope';
 import { prefetchClaims } from './claims/claim-queries';
+import { prefetchDocuments } from './documents/document-queries';
+import { prefetchFolders } from './documents/folder-queries';
 import { prefetchEvents } from './events/event-queries';
 import { prefetchBookings } from './fleet/booking-queries';
 import { prefetchVehicles } from './fleet/vehicle-queries';
@@ -10,9 +12,11 @@ import { prefetchTickets } from './tickets/ticket-queries';
 export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
   await Promise.all([
     prefetchTasks(scope),
+    prefetchDocuments(scope),
     prefetchTickets(scope),
     prefetchEvents(scope),
     prefetchClaims(scope),
+    prefetchFolders(scope),
     prefetchBookings(scope),
     prefetchVehicles(scope),
   ]);

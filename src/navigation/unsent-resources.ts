@@ -1,5 +1,6 @@
 import type { UnsentResources } from '../components/sync/unsent-resource';
 import { claimUnsentResources } from '../modules/claims/unsent-resources';
+import { documentUnsentResources } from '../modules/documents/unsent-resources';
 import { fleetUnsentResources } from '../modules/fleet/unsent-resources';
 import { taskUnsentResources } from '../modules/tasks/unsent-resources';
 import { ticketUnsentResources } from '../modules/tickets/unsent-resources';
@@ -7,6 +8,7 @@ import { ticketUnsentResources } from '../modules/tickets/unsent-resources';
 export const unsentResources: UnsentResources = {
   comment: { icon: 'chatbubble', tone: 'info' },
   ...claimUnsentResources,
+  ...documentUnsentResources,
   ...fleetUnsentResources,
   ...taskUnsentResources,
   ...ticketUnsentResources,

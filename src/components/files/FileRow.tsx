@@ -22,7 +22,10 @@ interface FileRowProps {
   onPress?: () => void;
 }
 
-/** A file's row. While the outbox holds the file, it shows the upload's progress and Cancel. */
+/**
+ * A file's row. While the outbox holds the file, it shows the upload's progress and Cancel. A
+ * rejected upload opens "Unsent changes", which has the reason.
+ */
 export function FileRow({ file, onPress, ...contentProps }: FileRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,9 +41,11 @@ export function FileRow({ file, onPress, ...contentProps }: FileRowProps): React
   }
 
   const syncState = upload.item.state === 'pending' ? 'pending' : 'rejected';
+  const openUnsentChanges = (): void => navigation.navigate('UnsentChanges');
   return (
     <ListRow
       {...rowProps}
+      onPress={syncState === 'rejected' ? openUnsentChanges : rowProps.onPress}
       subtitle={
         upload.fraction === undefined ? (
           <SyncMark state={syncState} />

@@ -2,6 +2,7 @@ import { auth } from './auth';
 import { claimOperations, claims } from './claims';
 import { commentOperations, comments } from './comments';
 import { common } from './common';
+import { documentOperations, documents, folders } from './documents';
 import { domains } from './domains';
 import { errors } from './errors';
 import { files } from './files';
@@ -14,6 +15,7 @@ import { ticketOperations, tickets } from './tickets';
 const operations = {
   ...claimOperations,
   ...commentOperations,
+  ...documentOperations,
   ...fleetOperations,
   ...taskOperations,
   ...ticketOperations,
@@ -26,10 +28,12 @@ export const en = {
   claims,
   comments,
   common,
+  documents,
   domains,
   errors,
   files,
   fleet,
+  folders,
   more,
   operations,
   sync,

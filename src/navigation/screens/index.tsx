@@ -1,4 +1,5 @@
 import { claimScreens } from './claim-screens';
+import { documentScreens } from './document-screens';
 import { domainScreens } from './domain-screens';
 import { fileScreens } from './file-screens';
 import { fleetScreens } from './fleet-screens';
@@ -8,6 +9,7 @@ import { ticketScreens } from './ticket-screens';
 export const moduleScreens = (
   <>
     {claimScreens}
+    {documentScreens}
     {domainScreens}
     {fileScreens}
     {fleetScreens}

@@ -2,7 +2,7 @@ import type { DomainScope } from './scope';
 import { prefetchClaims } from './claims/claim-queries';
 import { prefetchDocuments } from './documents/document-queries';
 import { prefetchFolders } from './documents/folder-queries';
-import { prefetchEvents } from './events/event-queries';
+import { prefetchCalendarBookings, prefetchEvents } from './events/event-queries';
 import { prefetchBookings } from './fleet/booking-queries';
 import { prefetchVehicles } from './fleet/vehicle-queries';
 import { prefetchTasks } from './tasks/task-queries';
@@ -15,6 +15,7 @@ export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
     prefetchDocuments(scope),
     prefetchTickets(scope),
     prefetchEvents(scope),
+    prefetchCalendarBookings(scope),
     prefetchClaims(scope),
     prefetchFolders(scope),
     prefetchBookings(scope),

@@ -1,4 +1,5 @@
 import type { UnsentResources } from '../components/sync/unsent-resource';
+import { calendarUnsentResources } from '../modules/calendar/unsent-resources';
 import { claimUnsentResources } from '../modules/claims/unsent-resources';
 import { documentUnsentResources } from '../modules/documents/unsent-resources';
 import { fleetUnsentResources } from '../modules/fleet/unsent-resources';
@@ -7,6 +8,7 @@ import { ticketUnsentResources } from '../modules/tickets/unsent-resources';
 
 export const unsentResources: UnsentResources = {
   comment: { icon: 'chatbubble', tone: 'info' },
+  ...calendarUnsentResources,
   ...claimUnsentResources,
   ...documentUnsentResources,
   ...fleetUnsentResources,

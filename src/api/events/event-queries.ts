@@ -4,6 +4,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { useMemo } from 'react';
 import { parseDate } from '../../i18n/format-dates';
 import { compareStrings } from '../../utils/compare';
+import { defineOwnBookingList } from '../fleet/booking-queries';
 import { LIMITS } from '../limits';
 import { prefetchList, useList, type ListDefinition, type ListResult } from '../lists';
 import { useRecord, type RecordResult } from '../records';
@@ -89,11 +90,22 @@ export function useEvent(eventId: string): RecordResult<CalendarEvent> {
   );
 }
 
-export async function prefetchEvents(scope: DomainScope): Promise<void> {
+function listPrefetchedMonths(): Date[] {
   const now = new Date();
+  return [now, addMonths(now, 1)];
+}
+
+export async function prefetchEvents(scope: DomainScope): Promise<void> {
   await Promise.all(
-    [now, addMonths(now, 1)].map((month) =>
-      prefetchList(scope, defineMonthEventList(scope, month)),
+    listPrefetchedMonths().map((month) => prefetchList(scope, defineMonthEventList(scope, month))),
+  );
+}
+
+/** Caches the user's vehicle bookings for the same periods, since the calendar shows both. */
+export async function prefetchCalendarBookings(scope: DomainScope): Promise<void> {
+  await Promise.all(
+    listPrefetchedMonths().map((month) =>
+      prefetchList(scope, defineOwnBookingList(scope, getMonthPeriod(month))),
     ),
   );
 }

@@ -40,7 +40,7 @@ function defineCurrentBookingList(domainId: string): ListDefinition<Booking> {
   };
 }
 
-function defineOwnBookingList(
+export function defineOwnBookingList(
   { domainId, userId }: DomainScope,
   { from, to }: InstantRange,
 ): ListDefinition<Booking> {

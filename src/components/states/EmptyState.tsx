@@ -10,16 +10,24 @@ export interface EmptyStateProps {
   title: string;
   message: string;
   action?: Action;
+  /** The smaller form, for one part of a screen. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  isCompact,
+}: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={44} color="accent" />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+        <Icon name={icon} size={isCompact ? 26 : 44} color="accent" />
       </View>
-      <Text role="heading" variant="title" isCentered>
+      <Text role="heading" variant={isCompact ? 'headline' : 'title'} isCentered>
         {title}
       </Text>
       <Text color="textMuted" isCentered>
@@ -48,5 +56,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.accentTint,
   },
+  compactContainer: { gap: spacing.xs, paddingVertical: spacing.lg },
+  compactIconCircle: { width: 56, height: 56, marginBottom: spacing.sm },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 }));

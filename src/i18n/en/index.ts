@@ -1,4 +1,5 @@
 import { auth } from './auth';
+import { calendar, eventOperations } from './calendar';
 import { claimOperations, claims } from './claims';
 import { commentOperations, comments } from './comments';
 import { common } from './common';
@@ -13,6 +14,7 @@ import { taskOperations, tasks } from './tasks';
 import { ticketOperations, tickets } from './tickets';
 
 const operations = {
+  ...eventOperations,
   ...claimOperations,
   ...commentOperations,
   ...documentOperations,
@@ -25,6 +27,7 @@ export type OperationName = keyof typeof operations;
 
 export const en = {
   auth,
+  calendar,
   claims,
   comments,
   common,

@@ -1,3 +1,4 @@
+import { calendarScreens } from './calendar-screens';
 import { claimScreens } from './claim-screens';
 import { documentScreens } from './document-screens';
 import { domainScreens } from './domain-screens';
@@ -8,6 +9,7 @@ import { ticketScreens } from './ticket-screens';
 
 export const moduleScreens = (
   <>
+    {calendarScreens}
     {claimScreens}
     {documentScreens}
     {domainScreens}

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser-shims';
 import './text-input-state';
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';

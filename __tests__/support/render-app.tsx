@@ -14,15 +14,18 @@ import { createFakeApi } from './fake-api';
 import { setNetworkConnected } from './fake-network';
 import { createFakeServices } from './fake-services';
 
+const STARTUP_ROUND_COUNT = 7;
+
 /** Advances the fake clock, which also lets pending requests and renders finish. */
 export function advanceTime(durationMs = 100) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function flushUpdates() {
-  await advanceTime(20);
-  await advanceTime(20);
-  await advanceTime(20);
+/** Each round lets one asynchronous step finish and render. */
+async function flushUpdates(roundCount = 3) {
+  for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
+    await advanceTime(20);
+  }
 }
 
 async function storeSession(services) {
@@ -60,8 +63,7 @@ export async function renderApp({
 
   async function launchApp() {
     render(<App services={services} defaultServerUrl={SERVER_URL} httpAdapter={api.adapter} />);
-    await flushUpdates();
-    await flushUpdates();
+    await flushUpdates(STARTUP_ROUND_COUNT);
   }
 
   async function restartApp() {

@@ -2,6 +2,7 @@ import { onlineManager, QueryClient } from '@tanstack/react-query';
 import type { FileStore } from '../device/file-services';
 import { ItemUploader } from '../offline/item-uploader';
 import { Outbox } from '../offline/outbox';
+import type { OutboxItem } from '../offline/outbox-item';
 import { OutboxWorker } from '../offline/outbox-worker';
 import { applyResponseToCache } from '../offline/query-cache';
 import { QueryPersister } from '../offline/query-persister';
@@ -10,7 +11,13 @@ import { logFailure, type Failure } from '../utils/app-error';
 import { createApiClient, type ApiClient } from './api-client';
 import { Connectivity, isOnline } from './connectivity';
 import { AccountFiles } from './files/account-files';
-import { ACCOUNT_SCOPE, DIRECTORY_RESOURCE, DOMAINS_KEY } from './query-keys';
+import {
+  ACCOUNT_SCOPE,
+  DIRECTORY_RESOURCE,
+  DOMAINS_KEY,
+  PROFILE_KEY,
+  PROFILE_RESOURCE,
+} from './query-keys';
 import { buildRequest, type Schemas } from './request';
 import type { SessionManager } from './session-manager';
 
@@ -70,7 +77,7 @@ export class Account {
       prepareRequest: (item) => this.uploader.prepareRequest(item),
       sendRequest: this.client.sendRequest,
       onItemSent: async (item, response) => {
-        await applyResponseToCache(this.queryClient, item, response);
+        await this.cacheResponse(item, response);
         await this.persister.flush();
         await Promise.all(
           item.localFiles.map(({ localKey }) => this.files.removeStagedFile(localKey)),
@@ -78,7 +85,8 @@ export class Account {
       },
       onQueueDrained: () =>
         void this.queryClient.invalidateQueries({
-          predicate: ({ queryKey }) => queryKey[1] !== DIRECTORY_RESOURCE,
+          predicate: ({ queryKey }) =>
+            queryKey[1] !== DIRECTORY_RESOURCE && queryKey[1] !== PROFILE_RESOURCE,
         }),
     });
   }
@@ -155,6 +163,14 @@ export class Account {
     this.queryClient.setQueryData<Schemas['Domain'][]>(DOMAINS_KEY, (domains) =>
       domains?.filter((domain) => domain.id !== domainId),
     );
+  }
+
+  private async cacheResponse(item: OutboxItem, response: unknown): Promise<void> {
+    if (item.resourceType !== PROFILE_RESOURCE) {
+      return applyResponseToCache(this.queryClient, item, response);
+    }
+    await this.queryClient.cancelQueries({ queryKey: PROFILE_KEY });
+    this.queryClient.setQueryData(PROFILE_KEY, response);
   }
 
   private handleFailure(failure: Failure): void {

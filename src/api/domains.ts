@@ -51,6 +51,13 @@ export function updateDomain(
   );
 }
 
+export function regenerateInviteCode(account: Account, domainId: string): Promise<Domain> {
+  return sendDomainRequest(
+    account,
+    buildRequest('post', '/domains/{domainId}/invite-code', { path: { domainId } }),
+  );
+}
+
 export async function leaveDomain(account: Account, domainId: string): Promise<void> {
   const { client, outbox, queryClient } = account;
   await client.sendRequest(

@@ -6,7 +6,8 @@ import { AccountContext } from '../api/scope';
 import type { StoredSession } from '../api/session-storage';
 import { useDeviceServices } from '../device/device-services';
 import { useStartupResult } from '../hooks/useStartupResult';
-import { CurrentUserContext, useSessionManager } from './session';
+import { CurrentUserProvider } from './CurrentUserProvider';
+import { useSessionManager } from './session';
 
 /** Opens one user's stored data. Give it `key={session.accountKey}`, so that users share no state. */
 export function AccountProvider({
@@ -36,9 +37,9 @@ export function AccountProvider({
   }
   return (
     <AccountContext value={account}>
-      <CurrentUserContext value={user}>
-        <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
-      </CurrentUserContext>
+      <QueryClientProvider client={account.queryClient}>
+        <CurrentUserProvider sessionUser={user}>{children}</CurrentUserProvider>
+      </QueryClientProvider>
     </AccountContext>
   );
 }

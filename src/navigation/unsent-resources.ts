@@ -3,6 +3,7 @@ import { calendarUnsentResources } from '../modules/calendar/unsent-resources';
 import { claimUnsentResources } from '../modules/claims/unsent-resources';
 import { documentUnsentResources } from '../modules/documents/unsent-resources';
 import { fleetUnsentResources } from '../modules/fleet/unsent-resources';
+import { profileUnsentResources } from '../modules/settings/unsent-resources';
 import { taskUnsentResources } from '../modules/tasks/unsent-resources';
 import { ticketUnsentResources } from '../modules/tickets/unsent-resources';
 
@@ -12,6 +13,7 @@ export const unsentResources: UnsentResources = {
   ...claimUnsentResources,
   ...documentUnsentResources,
   ...fleetUnsentResources,
+  ...profileUnsentResources,
   ...taskUnsentResources,
   ...ticketUnsentResources,
 };

@@ -1,3 +1,4 @@
+import { administration } from './administration';
 import { auth } from './auth';
 import { calendar, eventOperations } from './calendar';
 import { claimOperations, claims } from './claims';
@@ -9,6 +10,8 @@ import { errors } from './errors';
 import { files } from './files';
 import { fleet, fleetOperations } from './fleet';
 import { more } from './more';
+import { people } from './people';
+import { profileOperations, settings } from './settings';
 import { sync } from './sync';
 import { taskOperations, tasks } from './tasks';
 import { ticketOperations, tickets } from './tickets';
@@ -19,6 +22,7 @@ const operations = {
   ...commentOperations,
   ...documentOperations,
   ...fleetOperations,
+  ...profileOperations,
   ...taskOperations,
   ...ticketOperations,
 };
@@ -26,6 +30,7 @@ const operations = {
 export type OperationName = keyof typeof operations;
 
 export const en = {
+  administration,
   auth,
   calendar,
   claims,
@@ -39,6 +44,8 @@ export const en = {
   folders,
   more,
   operations,
+  people,
+  settings,
   sync,
   tasks,
   tickets,

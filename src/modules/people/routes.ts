@@ -1,3 +1,4 @@
 export type PeopleRoutes = {
   People: undefined;
+  PersonDetail: { userId: string };
 };

@@ -1,3 +1,4 @@
 export type SettingsRoutes = {
   Settings: undefined;
+  ChangePassword: undefined;
 };

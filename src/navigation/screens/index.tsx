@@ -4,6 +4,8 @@ import { documentScreens } from './document-screens';
 import { domainScreens } from './domain-screens';
 import { fileScreens } from './file-screens';
 import { fleetScreens } from './fleet-screens';
+import { peopleScreens } from './people-screens';
+import { settingsScreens } from './settings-screens';
 import { taskScreens } from './task-screens';
 import { ticketScreens } from './ticket-screens';
 
@@ -15,6 +17,8 @@ export const moduleScreens = (
     {domainScreens}
     {fileScreens}
     {fleetScreens}
+    {peopleScreens}
+    {settingsScreens}
     {taskScreens}
     {ticketScreens}
   </>

@@ -41,7 +41,7 @@ it('adds an offline withdrawal to the history at once', async () => {
 it("shows the reviewer's reason for a rejection", async () => {
   await openClaim(REJECTED_CLAIM);
 
-  expect(screen.getByText('Claim your own meal only.')).toBeOnTheScreen();
+  expect(screen.getByText('Reason: Claim your own meal only.')).toBeOnTheScreen();
 });
 
 it('revises a rejected claim as a new draft with its receipts', async () => {

@@ -23,13 +23,16 @@ type ClaimFilter = 'open' | 'closed' | 'review' | 'payable' | 'decided';
 
 const PREFETCHED_FILTERS: ClaimFilter[] = ['open', 'closed', 'review'];
 
+export function isClaimClosed({ status }: Claim): boolean {
+  return status === 'paid' || status === 'rejected';
+}
+
 function matchesFilter(claim: Claim, filter: ClaimFilter, userId: string): boolean {
-  const isClosed = claim.status === 'paid' || claim.status === 'rejected';
   switch (filter) {
     case 'open':
-      return claim.userId === userId && !isClosed;
+      return claim.userId === userId && !isClaimClosed(claim);
     case 'closed':
-      return claim.userId === userId && isClosed;
+      return claim.userId === userId && isClaimClosed(claim);
     case 'review':
       return claim.permissions.canReview && claim.status === 'submitted';
     case 'payable':

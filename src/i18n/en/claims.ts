@@ -118,6 +118,7 @@ export const claims = {
   receiptMissing: 'Add a receipt before you submit this claim.',
   noReviewer:
     'Nobody can approve this yet. You cannot approve your own claim, so it waits until this domain has another manager or admin.',
+  rejectionReason: 'Reason: {{reason}}',
   submit: 'Submit',
   revise: 'Revise',
   withdraw: 'Withdraw',

@@ -27,11 +27,12 @@ function buildSubmissionEntry({ submittedAt }: Claim): HistoryEntry {
 function buildReviewEntry(claim: Claim, getMemberName: GetMemberName): HistoryEntry {
   if (claim.reviewerId && claim.reviewedAt) {
     const name = getMemberName(claim.reviewerId);
-    const entry =
-      claim.status === 'rejected'
-        ? buildPastEntry(t('claims.history.rejectedBy', { name }), claim.reviewedAt, 'rejected')
-        : buildPastEntry(t('claims.history.approvedBy', { name }), claim.reviewedAt);
-    return { ...entry, quote: claim.reviewNote };
+    return claim.status === 'rejected'
+      ? buildPastEntry(t('claims.history.rejectedBy', { name }), claim.reviewedAt, 'rejected')
+      : {
+          ...buildPastEntry(t('claims.history.approvedBy', { name }), claim.reviewedAt),
+          quote: claim.reviewNote,
+        };
   }
   const title = t('claims.history.approval');
   const caption = claim.permissions.canReview

@@ -20,13 +20,15 @@ import { ClaimStatusBadge } from './ClaimStatusBadge';
 interface ClaimRowProps {
   claim: Synced<Claim>;
   isOwnerShown?: boolean;
-  /** Makes the row selectable. It takes the space of the category icon and the status. */
+  isStatusShown?: boolean;
+  /** Makes the row selectable. It takes the space of the category icon. */
   checkbox?: ReactNode;
 }
 
 export const ClaimRow = memo(function ClaimRow({
   claim,
   isOwnerShown,
+  isStatusShown,
   checkbox,
 }: ClaimRowProps): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +62,7 @@ export const ClaimRow = memo(function ClaimRow({
           <Text weight="semibold" isTabular>
             {formatMoney(claim.amount, claim.currency)}
           </Text>
-          {!checkbox && <ClaimStatusBadge status={claim.status} />}
+          {isStatusShown && <ClaimStatusBadge status={claim.status} />}
         </View>
       }
       control={checkbox}

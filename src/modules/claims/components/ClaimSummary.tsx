@@ -33,6 +33,9 @@ export function ClaimSummary({ claim }: { claim: Claim }): ReactElement {
       {claim.status === 'submitted' && !claim.hasReviewer && (
         <Notice tone="warning" message={t('claims.noReviewer')} />
       )}
+      {claim.status === 'rejected' && (
+        <Notice tone="danger" message={t('claims.rejectionReason', { reason: claim.reviewNote })} />
+      )}
       {claim.receipts.length === 0 && (
         <Notice
           tone="warning"

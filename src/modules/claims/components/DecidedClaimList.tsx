@@ -11,7 +11,7 @@ export function DecidedClaimList(): ReactElement {
     <CardList
       query={claims}
       sections={[{ key: 'decided', items: claims.items }]}
-      renderItem={(claim) => <ClaimRow claim={claim} isOwnerShown />}
+      renderItem={(claim) => <ClaimRow claim={claim} isOwnerShown isStatusShown />}
       empty={{
         icon: 'receipt-outline',
         title: t('claims.empty.decided.title'),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClaims, type Claim } from '../../../api/claims/claim-queries';
+import { isClaimClosed, useClaims, type Claim } from '../../../api/claims/claim-queries';
 import { CardList } from '../../../components/lists/CardList';
 import { useCurrentDomain } from '../../../contexts/domain';
 import { formatMoney } from '../../../i18n/format-numbers';
@@ -47,7 +47,7 @@ export function OwnClaimList(): ReactElement {
       }}
       header={hasTotals ? <TotalsHeader stats={stats} /> : undefined}
       sections={sections}
-      renderItem={(claim) => <ClaimRow claim={claim} />}
+      renderItem={(claim) => <ClaimRow claim={claim} isStatusShown={isClaimClosed(claim)} />}
       empty={{
         icon: 'receipt-outline',
         title: t('claims.empty.mine.title'),

@@ -62,7 +62,6 @@ export const claims = {
     none: 'No trip',
     noneHint: 'Trips that you finish in Fleet appear here.',
     linked: 'Linked trip',
-    distance: '{{distance}} km',
     description: 'Trip in {{plate}}',
     sendWithout: 'Send without trip',
   },

@@ -7,6 +7,6 @@ import { joinCaption } from '../../utils/text';
 export function formatTrip({ vehiclePlate, distanceKm }: Booking): string {
   return joinCaption(
     vehiclePlate,
-    distanceKm !== null && t('claims.trip.distance', { distance: formatNumber(distanceKm) }),
+    distanceKm !== null && t('fleet.kilometres', { value: formatNumber(distanceKm) }),
   );
 }

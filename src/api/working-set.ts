@@ -5,6 +5,8 @@ import { prefetchFolders } from './documents/folder-queries';
 import { prefetchCalendarBookings, prefetchEvents } from './events/event-queries';
 import { prefetchBookings } from './fleet/booking-queries';
 import { prefetchVehicles } from './fleet/vehicle-queries';
+import { prefetchProcesses } from './processes/process-queries';
+import { prefetchProcessTemplates } from './processes/template-queries';
 import { prefetchTasks } from './tasks/task-queries';
 import { prefetchTickets } from './tickets/ticket-queries';
 
@@ -16,6 +18,8 @@ export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
     prefetchTickets(scope),
     prefetchEvents(scope),
     prefetchCalendarBookings(scope),
+    prefetchProcesses(scope),
+    prefetchProcessTemplates(scope),
     prefetchClaims(scope),
     prefetchFolders(scope),
     prefetchBookings(scope),

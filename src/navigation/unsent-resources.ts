@@ -3,6 +3,7 @@ import { calendarUnsentResources } from '../modules/calendar/unsent-resources';
 import { claimUnsentResources } from '../modules/claims/unsent-resources';
 import { documentUnsentResources } from '../modules/documents/unsent-resources';
 import { fleetUnsentResources } from '../modules/fleet/unsent-resources';
+import { processUnsentResources } from '../modules/processes/unsent-resources';
 import { profileUnsentResources } from '../modules/settings/unsent-resources';
 import { taskUnsentResources } from '../modules/tasks/unsent-resources';
 import { ticketUnsentResources } from '../modules/tickets/unsent-resources';
@@ -13,6 +14,7 @@ export const unsentResources: UnsentResources = {
   ...claimUnsentResources,
   ...documentUnsentResources,
   ...fleetUnsentResources,
+  ...processUnsentResources,
   ...profileUnsentResources,
   ...taskUnsentResources,
   ...ticketUnsentResources,

@@ -11,6 +11,8 @@ import { files } from './files';
 import { fleet, fleetOperations } from './fleet';
 import { more } from './more';
 import { people } from './people';
+import { processPresets, processTemplateOperations, processTemplates } from './process-templates';
+import { processOperations, processes } from './processes';
 import { profileOperations, settings } from './settings';
 import { sync } from './sync';
 import { taskOperations, tasks } from './tasks';
@@ -22,6 +24,8 @@ const operations = {
   ...commentOperations,
   ...documentOperations,
   ...fleetOperations,
+  ...processTemplateOperations,
+  ...processOperations,
   ...profileOperations,
   ...taskOperations,
   ...ticketOperations,
@@ -45,6 +49,9 @@ export const en = {
   more,
   operations,
   people,
+  processPresets,
+  processTemplates,
+  processes,
   settings,
   sync,
   tasks,

@@ -5,6 +5,7 @@ import { domainScreens } from './domain-screens';
 import { fileScreens } from './file-screens';
 import { fleetScreens } from './fleet-screens';
 import { peopleScreens } from './people-screens';
+import { processScreens } from './process-screens';
 import { settingsScreens } from './settings-screens';
 import { taskScreens } from './task-screens';
 import { ticketScreens } from './ticket-screens';
@@ -18,6 +19,7 @@ export const moduleScreens = (
     {fileScreens}
     {fleetScreens}
     {peopleScreens}
+    {processScreens}
     {settingsScreens}
     {taskScreens}
     {ticketScreens}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ProcessField } from '../../../api/processes/template-queries';
+import { Card } from '../../../components/Card';
+import { ChipGroup, type ChipOption } from '../../../components/ChipGroup';
+import { Field } from '../../../components/forms/Field';
+import { TextField } from '../../../components/forms/TextField';
+import { SwitchRow } from '../../../components/lists/SwitchRow';
+import { PickerField } from './PickerField';
+
+const MAX_CHIP_COUNT = 6;
+const MAX_CHIP_LABEL_LENGTH = 16;
+
+interface AnswerFieldProps {
+  field: ProcessField;
+  value: string;
+  error: string | undefined;
+  onChange: (value: string) => void;
+}
+
+function canShowAsChips(options: string[]): boolean {
+  return (
+    options.length <= MAX_CHIP_COUNT &&
+    options.every((option) => option.length <= MAX_CHIP_LABEL_LENGTH)
+  );
+}
+
+/** The control for one field of a template, chosen by the field's type. */
+export function AnswerField({ field, value, error, onChange }: AnswerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { type, required, options } = field;
+  const label = required ? field.label : t('processes.start.optionalLabel', { label: field.label });
+
+  // Pressing the selected chip clears an optional answer.
+  function renderChips(chipOptions: ChipOption<string>[]): ReactElement {
+    return (
+      <Field label={label} error={error}>
+        <ChipGroup
+          placement="background"
+          options={chipOptions}
+          value={value}
+          onChange={(option) => onChange(option === value && !required ? '' : option)}
+        />
+      </Field>
+    );
+  }
+
+  if (type === 'boolean' && required) {
+    return renderChips([
+      { value: 'true', label: t('processes.yes') },
+      { value: 'false', label: t('processes.no') },
+    ]);
+  }
+  if (type === 'boolean') {
+    return (
+      <Card>
+        <SwitchRow
+          title={field.label}
+          value={value === 'true'}
+          onChange={(isOn) => onChange(String(isOn))}
+        />
+      </Card>
+    );
+  }
+  if (type === 'choice' && canShowAsChips(options)) {
+    return renderChips(options.map((option) => ({ value: option, label: option })));
+  }
+  if (type === 'choice' || type === 'date') {
+    return (
+      <PickerField field={field} label={label} value={value} error={error} onChange={onChange} />
+    );
+  }
+  return (
+    <TextField
+      label={label}
+      value={value}
+      error={error}
+      multiline={type === 'multiline'}
+      keyboardType={type === 'number' ? 'numeric' : 'default'}
+      returnKeyType={type === 'multiline' ? 'default' : 'done'}
+      onChangeText={onChange}
+    />
+  );
+}

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
+import { ScopedStorage } from '../../../src/offline/scoped-storage';
 import { darkColors } from '../../../src/theme';
 import { buildDomain, buildPage, buildUser } from '../../factories/accounts';
 import { respondWithError } from '../../support/fake-api';
@@ -32,6 +33,16 @@ async function submitPasswords(currentPassword, newPassword, repeatedPassword = 
   await fillField('Repeat new password', repeatedPassword);
   await pressButton('Change password');
 }
+
+it('shows the count and total size of offline downloads', async () => {
+  const storage = new ScopedStorage('accounts/maya/domains/norfield/offline-documents/');
+  await storage.writeValue('plan', { id: 'plan', name: 'plan.pdf', sizeBytes: 102_400 });
+  await storage.writeValue('rota', { id: 'rota', name: 'rota.pdf', sizeBytes: 204_800 });
+
+  await openSettings();
+
+  expect(screen.getByText(/^2 documents · 300\skB$/i)).toBeOnTheScreen();
+});
 
 describe('profile', () => {
   it('sends only the changed field after reconnecting', async () => {

@@ -38,7 +38,9 @@ export const settings = {
   notifications: 'Notifications',
   notificationsHint: 'Choose what you hear about',
   offlineDownloads: 'Offline downloads',
-  offlineDownloadsHint: 'Documents saved for offline use',
+  offlineSummary_zero: 'No documents saved yet',
+  offlineSummary_one: '1 document · {{size}}',
+  offlineSummary_other: '{{count}} documents · {{size}}',
   domainCount_one: 'You belong to one domain',
   domainCount_other: 'You belong to {{count}} domains',
   password: {

@@ -1,4 +1,8 @@
-import { isSameName, mergePendingUploads } from '../../../src/modules/documents/entry-names';
+import {
+  isSameName,
+  mergePendingUploads,
+  restoreExtension,
+} from '../../../src/modules/documents/entry-names';
 import { buildDocument } from '../../factories/documents';
 
 function buildUpload(id, syncState) {
@@ -11,6 +15,14 @@ it.each([
   ['café', 'cafe', false],
 ])('compares %s with %s as %s', (left, right, isMatch) => {
   expect(isSameName(left, right)).toBe(isMatch);
+});
+
+it.each([
+  ['Site plan', 'Site plan.pdf'],
+  ['plan v1.2', 'plan v1.2.pdf'],
+  ['plan.txt', 'plan.txt'],
+])('renames plan.pdf with the typed name %s to %s', (typedName, expectedName) => {
+  expect(restoreExtension(typedName, 'plan.pdf')).toBe(expectedName);
 });
 
 it('shows only the first of two pending uploads to one document', () => {

@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
   },
   beforeControl: { paddingRight: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   texts: { flex: 1, gap: 2 },
 });

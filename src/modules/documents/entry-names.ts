@@ -15,7 +15,12 @@ export function isSameName(left: string, right: string): boolean {
 
 /** The lower-case extension with its dot, or the empty string. */
 export function getExtension(fileName: string): string {
-  return /\.[a-z0-9]+$/.exec(fileName.toLowerCase())?.[0] ?? '';
+  return /\.\d*[a-z][a-z\d]*$/.exec(fileName.toLowerCase())?.[0] ?? '';
+}
+
+/** Adds the previous extension to a new name that has none, since other apps need it. */
+export function restoreExtension(name: string, previousName: string): string {
+  return getExtension(name) ? name : name + getExtension(previousName);
 }
 
 /** Throws `name_conflict` from cached data, so that a form also shows the conflict offline. */

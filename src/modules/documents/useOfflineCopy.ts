@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { Document } from '../../api/documents/document-queries';
 import {
@@ -11,7 +10,7 @@ import {
   useOfflineDownload,
   type OfflineDownload,
 } from '../../api/documents/offline-downloads';
-import { useDomainScope, useIsOnline, type DomainScope } from '../../api/scope';
+import { useDomainScope, type DomainScope } from '../../api/scope';
 import type { SheetAction } from '../../components/sheets/ActionSheet';
 import { showErrorToast, showToast } from '../../hooks/toast';
 import { getFailure } from '../../utils/app-error';
@@ -72,16 +71,4 @@ export function useOfflineCopy(
       onPress: () => copy && removeCopies(scope, [copy]),
     },
   };
-}
-
-/** Returns a function that opens the current version or, without a connection, the saved one. */
-export function useOpenDocument(document: Document): () => void {
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { copy } = useOfflineCopy(document.id, document);
-  const { storageKey, mime, sizeBytes } = copy && !isOnline ? copy : document;
-  return () =>
-    navigation.navigate('FileViewer', {
-      file: { name: document.name, storageKey, mime, sizeBytes },
-    });
 }

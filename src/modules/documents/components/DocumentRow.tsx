@@ -17,7 +17,8 @@ import { formatFileSize } from '../../../i18n/format-numbers';
 import type { Synced } from '../../../offline/pending-overlay';
 import { spacing } from '../../../theme';
 import { getFirstName, joinCaption } from '../../../utils/text';
-import { useOfflineCopy, useOpenDocument } from '../useOfflineCopy';
+import { useOfflineCopy } from '../useOfflineCopy';
+import { useOpenDocument } from '../useOpenDocument';
 import { DownloadRow } from './DownloadRow';
 
 interface DocumentRowProps {

@@ -12,7 +12,8 @@ import { Text } from '../../../components/Text';
 import { formatFileSize } from '../../../i18n/format-numbers';
 import { spacing } from '../../../theme';
 import { joinCaption } from '../../../utils/text';
-import { useOfflineCopy, useOpenDocument } from '../useOfflineCopy';
+import { useOfflineCopy } from '../useOfflineCopy';
+import { useOpenDocument } from '../useOpenDocument';
 import { DownloadRow } from './DownloadRow';
 
 /** A document's name, with the controls that open it and keep it offline. */

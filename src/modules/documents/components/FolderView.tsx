@@ -8,6 +8,8 @@ import { FilePickerSheet } from '../../../components/files/FilePickerSheet';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { SyncNotice } from '../../../components/sync/SyncNotice';
+import { spacing } from '../../../theme';
 import { useDocumentSort } from '../useDocumentSort';
 import { useFolderContents } from '../useFolderContents';
 import { useOpenFolder } from '../useOpenFolder';
@@ -38,24 +40,34 @@ export function FolderView({ folder }: { folder?: Folder }): ReactElement {
     <Screen
       title={title}
       headerRight={
-        <View style={styles.headerButtons}>
-          <IconButton
-            icon="search-outline"
-            label={t('documents.searchLabel')}
-            onPress={() => navigation.navigate('DocumentSearch')}
-          />
-          {folder && (
+        <IconButton
+          icon="search-outline"
+          label={t('documents.searchLabel')}
+          onPress={() => navigation.navigate('DocumentSearch')}
+        />
+      }
+      subheader={
+        folder && (
+          <View style={styles.pathRow}>
+            <Breadcrumbs folderId={folderId} onSelect={openFolder} />
             <FolderMenu
               folder={folder}
               hasContents={subfolders.length + documents.items.length > 0}
             />
-          )}
-        </View>
+          </View>
+        )
       }
-      subheader={folder && <Breadcrumbs folderId={folderId} onSelect={openFolder} />}
     >
       <EntryList
-        header={folder ? undefined : <Shortcuts />}
+        header={
+          folder ? (
+            <View style={styles.notice}>
+              <SyncNotice recordId={folder.id} />
+            </View>
+          ) : (
+            <Shortcuts />
+          )
+        }
         folders={subfolders}
         documents={documents}
         documentsHeader={{
@@ -100,5 +112,7 @@ export function FolderView({ folder }: { folder?: Folder }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  headerButtons: { flexDirection: 'row' },
+  pathRow: { flexDirection: 'row' },
+  // The margins cancel each other while there is no notice.
+  notice: { marginTop: spacing.lg, marginBottom: -spacing.lg },
 });

@@ -6,7 +6,7 @@ import { LIMITS } from '../../../api/limits';
 import { createRequiredTextSchema } from '../../../components/forms/text-schemas';
 import { TextPromptSheet } from '../../../components/sheets/TextPromptSheet';
 import { useWrites } from '../../../hooks/useWrites';
-import { assertNameAvailable } from '../entry-names';
+import { assertNameAvailable, restoreExtension } from '../entry-names';
 
 interface RenameDocumentSheetProps {
   document: Document;
@@ -18,7 +18,8 @@ export function RenameDocumentSheet({ document, onClose }: RenameDocumentSheetPr
   const { submitForm } = useWrites();
   const siblings = useFolderDocuments(document.folderId);
 
-  async function handleSubmit(name: string): Promise<void> {
+  async function handleSubmit(typedName: string): Promise<void> {
+    const name = restoreExtension(typedName, document.name);
     if (name !== document.name) {
       assertNameAvailable(siblings.items, { id: document.id, name });
       await submitForm(buildDocumentUpdate(document, { name }), t('documents.toasts.renamed'));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   useUnsentUploads,
   type Document,
@@ -22,6 +23,7 @@ import { useDirectory } from '../../../contexts/domain';
 import { showToast } from '../../../hooks/toast';
 import { formatDayAndTime } from '../../../i18n/format-dates';
 import { formatFileSize } from '../../../i18n/format-numbers';
+import { spacing } from '../../../theme';
 import { joinCaption } from '../../../utils/text';
 import { getExtension, isUploadTo } from '../entry-names';
 import { useUploadFiles } from '../useUploadFiles';
@@ -86,15 +88,17 @@ export function VersionSection({ document, versions }: VersionSectionProps): Rea
         title={t('documents.versions.title')}
         action={document.permissions.canAddVersion ? addAction : undefined}
       />
-      {uploads.length + versions.items.length > 0 && (
-        <Card>
-          {uploads.map((upload) => (
-            <FileRow key={upload.id} file={upload} subtitle={formatFileSize(upload.sizeBytes)} />
-          ))}
-          {versions.items.map(renderVersion)}
-        </Card>
-      )}
-      {uploads.length === 0 && <QueryFallback query={versions} shape="section" />}
+      <View style={styles.content}>
+        {uploads.length + versions.items.length > 0 && (
+          <Card>
+            {uploads.map((upload) => (
+              <FileRow key={upload.id} file={upload} subtitle={formatFileSize(upload.sizeBytes)} />
+            ))}
+            {versions.items.map(renderVersion)}
+          </Card>
+        )}
+        <QueryFallback query={versions} shape="section" />
+      </View>
       {versions.hasMore && (
         <Button
           variant="text"
@@ -115,3 +119,7 @@ export function VersionSection({ document, versions }: VersionSectionProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

@@ -73,3 +73,17 @@ test('calendar states', async ({ app, company }) => {
   await app.pressButton(/Not sent$/);
   await captureScreen(app, 'calendar-rejected');
 });
+
+test.describe('with a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('calendar views', async ({ app }) => {
+    await app.openHome(demoLogins.member, 'Norfield');
+    await app.openTab('Calendar');
+    await app.waitForContent();
+    await captureScreen(app, 'calendar-month-12-hour');
+
+    await app.selectOption('Day');
+    await captureScreen(app, 'calendar-day-12-hour');
+  });
+});

@@ -66,6 +66,16 @@ it('opens a due task from the second page of tasks', async () => {
   expect(screen.getByRole('heading', { name: 'Inspect boiler' })).toBeOnTheScreen();
 });
 
+it("opens a booking's vehicle", async () => {
+  const { api } = await openCalendar({
+    routes: { 'GET /domains/*/bookings': buildPage([BOOKING]) },
+  });
+
+  await pressButton(/^NF21 KLM.*Vehicle booking$/);
+
+  expect(api.getRequests('GET /domains/*/vehicles/van-1')).toHaveLength(1);
+});
+
 it('shows prefetched events and bookings when it is first opened offline', async () => {
   await renderApp({
     routes: {

@@ -31,12 +31,16 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#FFFFFF',
     },
   },
+  // Without a project id, the app works but receives no push messages.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     'expo-font',
     'expo-localization',
@@ -49,6 +53,10 @@ const config: ExpoConfig = {
           'Worklane uses the photos you choose as attachments, receipts or your profile photo.',
         microphonePermission: false,
       },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'updates' },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [

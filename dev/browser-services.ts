@@ -2,6 +2,8 @@ import type { DeviceServices } from '../src/device/device-services';
 import { nativeFilePickers } from '../src/device/native-file-pickers';
 import { showBrowserConfirmation } from './browser-confirmation';
 import { browserFileStore } from './browser-file-store';
+import { addBrowserLinkListener } from './browser-links';
+import { browserNotifications } from './browser-notifications';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserPdfView } from './BrowserPdfView';
 
@@ -21,4 +23,6 @@ export const browserServices: DeviceServices = {
   PdfView: BrowserPdfView,
   datePicker: { presentation: 'inline', InlinePicker: BrowserDatePicker },
   showConfirmation: showBrowserConfirmation,
+  notifications: browserNotifications,
+  addLinkListener: addBrowserLinkListener,
 };

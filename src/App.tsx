@@ -6,6 +6,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { RootView } from './components/screen/RootView';
+import { PendingLinkProvider } from './contexts/PendingLinkProvider';
 import { SessionProvider } from './contexts/SessionProvider';
 import { ThemeProvider } from './contexts/ThemeProvider';
 import { DeviceServicesContext, type DeviceServices } from './device/device-services';
@@ -30,11 +31,13 @@ export function App({ services, ...sessionOptions }: AppProps): ReactElement | n
     <DeviceServicesContext value={services}>
       <ThemeProvider>
         <RootView>
-          <ErrorBoundary onError={hideSplashScreen}>
-            <SessionProvider secureStore={services.secureStore} {...sessionOptions}>
-              <RootNavigator />
-            </SessionProvider>
-          </ErrorBoundary>
+          <PendingLinkProvider>
+            <ErrorBoundary onError={hideSplashScreen}>
+              <SessionProvider secureStore={services.secureStore} {...sessionOptions}>
+                <RootNavigator />
+              </SessionProvider>
+            </ErrorBoundary>
+          </PendingLinkProvider>
         </RootView>
       </ThemeProvider>
     </DeviceServicesContext>

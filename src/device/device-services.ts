@@ -1,6 +1,7 @@
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../utils/required-context';
 import type { FileServices } from './file-services';
+import type { NotificationService, Unsubscribe } from './notification-service';
 
 export interface SecureStore {
   getItem: (key: string) => Promise<string | null>;
@@ -37,6 +38,9 @@ export interface DeviceServices extends FileServices {
   secureStore: SecureStore;
   datePicker: DatePicker;
   showConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+  notifications: NotificationService;
+  /** Reports each link that opens the app, including one that launched it. */
+  addLinkListener: (listener: (url: string) => void) => Unsubscribe;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -4,6 +4,8 @@ import { showNativeConfirmation } from './native-confirmation';
 import { createNativeDatePicker } from './native-date-picker';
 import { nativeFilePickers } from './native-file-pickers';
 import { nativeFileStore } from './native-file-store';
+import { addNativeLinkListener } from './native-links';
+import { createNativeNotifications } from './native-notifications';
 import { nativeSecureStore } from './native-secure-store';
 import { NativePdfView } from './NativePdfView';
 
@@ -16,5 +18,7 @@ export function createNativeServices(): DeviceServices {
     PdfView: NativePdfView,
     datePicker: createNativeDatePicker(),
     showConfirmation: showNativeConfirmation,
+    notifications: createNativeNotifications(),
+    addLinkListener: addNativeLinkListener,
   };
 }

@@ -6,6 +6,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { UnsentChangesScreen } from '../modules/unsent-changes/UnsentChangesScreen';
 import { fonts, typography, useTheme, type Theme } from '../theme';
 import { BackButton } from './BackButton';
+import { LinkHandler } from './LinkHandler';
 import { Stack } from './stack';
 import { unsentResources } from './unsent-resources';
 
@@ -43,7 +44,15 @@ export function StackContainer({ children }: PropsWithChildren): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          layout={({ children: screens, navigation }) => (
+            <>
+              {screens}
+              <LinkHandler navigation={navigation} />
+            </>
+          )}
+        >
           {children}
           <Stack.Screen name="UnsentChanges">
             {() => <UnsentChangesScreen resources={unsentResources} />}

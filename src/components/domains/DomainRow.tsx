@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Domain } from '../../api/domains';
+import { useUnreadCount } from '../../api/notifications/notification-reads';
 import { useDomainSelection } from '../../contexts/domain';
 import { Avatar } from '../Avatar';
 import { CheckMark } from '../CheckMark';
 import { ListRow } from '../lists/ListRow';
+import { UnreadBadge } from '../notifications/UnreadBadge';
 
 interface DomainRowProps {
   domain: Domain;
@@ -16,6 +18,7 @@ interface DomainRowProps {
 export function DomainRow({ domain, onPressCurrent, control }: DomainRowProps): ReactElement {
   const { t } = useTranslation();
   const { currentDomain, selectDomain } = useDomainSelection();
+  const unreadCount = useUnreadCount(domain);
   const isCurrent = domain.id === currentDomain?.id;
   return (
     <ListRow
@@ -24,7 +27,12 @@ export function DomainRow({ domain, onPressCurrent, control }: DomainRowProps): 
       title={domain.name}
       subtitle={t(`common.roles.${domain.role}`)}
       leading={<Avatar name={domain.name} shape="square" />}
-      trailing={isCurrent && <CheckMark isChecked />}
+      trailing={
+        <>
+          {unreadCount > 0 && <UnreadBadge count={unreadCount} />}
+          {isCurrent && <CheckMark isChecked />}
+        </>
+      }
       control={control}
       onPress={isCurrent ? onPressCurrent : () => selectDomain(domain.id)}
     />

@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { DomainSwitcher } from '../domains/DomainSwitcher';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { ReminderBanner } from '../notifications/ReminderBanner';
 import { SyncBanner } from '../sync/SyncBanner';
 import { BrandHeader } from './BrandHeader';
 import { TabTitle, type TabTitleProps } from './TabTitle';
@@ -10,7 +12,7 @@ interface TabScreenProps extends TabTitleProps {
   chips?: ReactNode;
 }
 
-/** The frame of a tab: the domain header, the large title, its chips and the offline banner. */
+/** The frame of a tab: the domain header, the large title, its chips and the banners. */
 export function TabScreen({
   chips,
   children,
@@ -21,11 +23,13 @@ export function TabScreen({
       <BrandHeader>
         <View style={styles.topRow}>
           <DomainSwitcher />
+          <NotificationBell />
         </View>
         <TabTitle {...titleProps} />
         {chips}
       </BrandHeader>
       <SyncBanner isTopLevel />
+      <ReminderBanner />
       <View style={styles.container}>{children}</View>
     </View>
   );

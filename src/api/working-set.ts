@@ -5,6 +5,7 @@ import { prefetchFolders } from './documents/folder-queries';
 import { prefetchCalendarBookings, prefetchEvents } from './events/event-queries';
 import { prefetchBookings } from './fleet/booking-queries';
 import { prefetchVehicles } from './fleet/vehicle-queries';
+import { prefetchNotifications } from './notifications/notification-queries';
 import { prefetchProcesses } from './processes/process-queries';
 import { prefetchProcessTemplates } from './processes/template-queries';
 import { prefetchTasks } from './tasks/task-queries';
@@ -21,6 +22,7 @@ export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
     prefetchProcesses(scope),
     prefetchProcessTemplates(scope),
     prefetchClaims(scope),
+    prefetchNotifications(scope),
     prefetchFolders(scope),
     prefetchBookings(scope),
     prefetchVehicles(scope),

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import {
   StackActions,
   usePreventRemoveContext,
@@ -59,6 +60,7 @@ export function LinkHandler({ navigation }: { navigation: StackNavigation }): nu
   const { currentDomain, selectDomain } = useDomainSelection();
   const { pendingLink, setPendingLink } = usePendingLink();
   const { preventedRoutes } = usePreventRemoveContext();
+  const sheets = useBottomSheetModal();
   const requestConfirmation = useConfirmation();
 
   async function confirmLeavingDomain(): Promise<boolean> {
@@ -76,6 +78,8 @@ export function LinkHandler({ navigation }: { navigation: StackNavigation }): nu
 
   const openLink = useEffectEvent(async (link: PendingLink) => {
     if (link.domainId === currentDomain?.id) {
+      // An open sheet would stay on top, and seem to belong to the linked record.
+      sheets.dismissAll();
       pushRoute(navigation, link.record ? getRecordRoute(link.record) : NOTIFICATIONS_ROUTE);
       markLinkRead(account, link);
     } else if (!(await hasMembership(account, link.domainId))) {

@@ -3,6 +3,7 @@ import { calendarUnsentResources } from '../modules/calendar/unsent-resources';
 import { claimUnsentResources } from '../modules/claims/unsent-resources';
 import { documentUnsentResources } from '../modules/documents/unsent-resources';
 import { fleetUnsentResources } from '../modules/fleet/unsent-resources';
+import { notificationUnsentResources } from '../modules/notifications/unsent-resources';
 import { processUnsentResources } from '../modules/processes/unsent-resources';
 import { profileUnsentResources } from '../modules/settings/unsent-resources';
 import { taskUnsentResources } from '../modules/tasks/unsent-resources';
@@ -14,6 +15,7 @@ export const unsentResources: UnsentResources = {
   ...claimUnsentResources,
   ...documentUnsentResources,
   ...fleetUnsentResources,
+  ...notificationUnsentResources,
   ...processUnsentResources,
   ...profileUnsentResources,
   ...taskUnsentResources,

@@ -5,6 +5,7 @@ import { seedCompany } from './company.js';
 import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
 import { seedFleet } from './fleet.js';
+import { seedNotifications } from './notifications.js';
 import { seedProcesses } from './processes.js';
 import { seedTasks } from './tasks.js';
 import { seedTickets } from './tickets.js';
@@ -19,5 +20,6 @@ export function seedDemoData(fileStorage: FileStorage): Promise<void> {
     await seedProcesses(company);
     await seedFleet(company);
     await seedClaims(company);
+    await seedNotifications(company);
   });
 }

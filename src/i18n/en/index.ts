@@ -10,6 +10,7 @@ import { errors } from './errors';
 import { files } from './files';
 import { fleet, fleetOperations } from './fleet';
 import { more } from './more';
+import { notificationOperations, notifications } from './notifications';
 import { people } from './people';
 import { processPresets, processTemplateOperations, processTemplates } from './process-templates';
 import { processOperations, processes } from './processes';
@@ -24,6 +25,7 @@ const operations = {
   ...commentOperations,
   ...documentOperations,
   ...fleetOperations,
+  ...notificationOperations,
   ...processTemplateOperations,
   ...processOperations,
   ...profileOperations,
@@ -47,6 +49,7 @@ export const en = {
   fleet,
   folders,
   more,
+  notifications,
   operations,
   people,
   processPresets,

@@ -35,6 +35,7 @@ export function NotificationsScreen(): ReactElement {
 
   const [newest] = notifications.items;
   const hasUnread = unreadCount > 0 || notifications.items.some(({ readAt }) => readAt === null);
+  const hasPermissionOffer = permission === 'undetermined' && notifications.status === 'ready';
   const settingsAction = {
     label: t('notifications.settingsTitle'),
     onPress: () => navigation.navigate('NotificationSettings'),
@@ -58,7 +59,7 @@ export function NotificationsScreen(): ReactElement {
         query={notifications}
         sections={sections}
         renderItem={(notification) => <NotificationRow notification={notification} />}
-        header={permission === 'undetermined' ? <PermissionCard style={styles.card} /> : undefined}
+        header={hasPermissionOffer ? <PermissionCard style={styles.card} /> : undefined}
         footer={<Button variant="text" icon="options-outline" {...settingsAction} />}
         empty={{
           icon: 'notifications-outline',

@@ -4,6 +4,7 @@ import { documentScreens } from './document-screens';
 import { domainScreens } from './domain-screens';
 import { fileScreens } from './file-screens';
 import { fleetScreens } from './fleet-screens';
+import { notificationScreens } from './notification-screens';
 import { peopleScreens } from './people-screens';
 import { processScreens } from './process-screens';
 import { settingsScreens } from './settings-screens';
@@ -18,6 +19,7 @@ export const moduleScreens = (
     {domainScreens}
     {fileScreens}
     {fleetScreens}
+    {notificationScreens}
     {peopleScreens}
     {processScreens}
     {settingsScreens}

@@ -86,7 +86,8 @@ test('fleet offline, pending and rejected', async ({ app, company }) => {
     endAt: addHours(new Date(), 1),
   });
   await app.goOnline();
-  await app.pressButton(/Not booked$/);
+  await expect(app.getText('Not booked')).toBeVisible();
+  await captureScreen(app, 'fleet-booking-rejected');
   await app.pressButton('Review');
   await captureScreen(app, 'fleet-unsent-changes');
 

@@ -39,7 +39,7 @@ export const fleet = {
     summaries: {
       archived: 'No longer in the fleet. Its history stays here.',
       maintenance: 'It cannot be booked or driven until maintenance ends.',
-      ownTrip: 'You have had it since {{time}}, from {{odometer}}',
+      ownTrip: 'Your trip started at {{odometer}} · {{time}}',
       trip: '{{name}} has it until {{time}}',
       overdueTrip: '{{name}} has it. Due back: {{time}}',
       ownBooking: 'Reserved for you until {{time}}',
@@ -124,6 +124,7 @@ export const fleet = {
     confirmTitle: 'Is {{odometer}} right?',
     lowerMessage: 'That is {{difference}} less than the last reading, {{previous}}.',
     higherMessage: 'That is {{difference}} more than the last reading, {{previous}}.',
+    unchangedMessage: 'That is the reading at the start, so the trip has no distance.',
     confirm: 'It is right',
     correct: 'Correct it',
   },

@@ -20,26 +20,31 @@ export function createOdometerSchema(): z.ZodType<number, string> {
     );
 }
 
-/** Returns a function that accepts a likely reading at once, and asks the user about any other. */
+/** Says what is unlikely about a reading that follows `previousKm`, if anything is. */
+export function describeUnlikelyReading(readingKm: number, previousKm: number): string | undefined {
+  const increaseKm = readingKm - previousKm;
+  if (increaseKm >= 0 && increaseKm <= MAX_LIKELY_INCREASE_KM) {
+    return undefined;
+  }
+  return t(increaseKm < 0 ? 'fleet.odometer.lowerMessage' : 'fleet.odometer.higherMessage', {
+    difference: formatKilometres(Math.abs(increaseKm)),
+    previous: formatKilometres(previousKm),
+  });
+}
+
+/** Returns a function that asks the user about a reading with a `warning`, and accepts any other. */
 export function useReadingConfirmation(): (
   readingKm: number,
-  previousKm: number,
+  warning: string | undefined,
 ) => Promise<boolean> {
   const requestConfirmation = useConfirmation();
-  return async (readingKm, previousKm) => {
-    const increaseKm = readingKm - previousKm;
-    if (increaseKm >= 0 && increaseKm <= MAX_LIKELY_INCREASE_KM) {
-      return true;
-    }
-    return requestConfirmation({
+  return async (readingKm, warning) =>
+    warning === undefined ||
+    requestConfirmation({
       title: t('fleet.odometer.confirmTitle', { odometer: formatKilometres(readingKm) }),
-      message: t(increaseKm < 0 ? 'fleet.odometer.lowerMessage' : 'fleet.odometer.higherMessage', {
-        difference: formatKilometres(Math.abs(increaseKm)),
-        previous: formatKilometres(previousKm),
-      }),
+      message: warning,
       confirmLabel: t('fleet.odometer.confirm'),
       cancelLabel: t('fleet.odometer.correct'),
       isDestructive: false,
     });
-  };
 }

@@ -9,8 +9,9 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { MemberAvatar } from '../../../components/MemberAvatar';
 import { Text } from '../../../components/Text';
 import { useDirectory } from '../../../contexts/domain';
-import { formatTime, formatTimeRange } from '../../../i18n/format-dates';
+import { formatDay, formatTime } from '../../../i18n/format-dates';
 import type { Synced } from '../../../offline/pending-overlay';
+import { joinCaption } from '../../../utils/text';
 import { formatKilometres } from '../fleet-appearance';
 import { isAwaitingConfirmation } from '../schedule';
 import { BookingBadge } from './BookingBadge';
@@ -23,14 +24,23 @@ interface BookingRowProps {
   isReadOnly?: boolean;
 }
 
-function formatBookingTimes(booking: Booking, day: Date | undefined): string {
+function describeTimes(
+  booking: Booking,
+  day: Date | undefined,
+): { title: string; detail?: string } {
   const { startAt, endAt, tripStartedAt, tripEndedAt } = booking;
-  if (tripStartedAt && tripEndedAt) {
-    return formatTimeRange(tripStartedAt, tripEndedAt);
+  const [start, end] =
+    tripStartedAt && tripEndedAt ? [tripStartedAt, tripEndedAt] : [startAt, endAt];
+  const times = t('common.dates.range', { start: formatTime(start), end: formatTime(end) });
+  if (!isSameDay(start, end)) {
+    return {
+      title: t('common.dates.range', { start: formatDay(start), end: formatDay(end) }),
+      detail: times,
+    };
   }
-  return day && isSameDay(startAt, day) && isSameDay(endAt, day)
-    ? t('common.dates.range', { start: formatTime(startAt), end: formatTime(endAt) })
-    : formatTimeRange(startAt, endAt);
+  return day && isSameDay(start, day)
+    ? { title: times }
+    : { title: formatDay(start), detail: times };
 }
 
 /** A reservation, an active trip, or a finished trip with its distance. */
@@ -39,6 +49,7 @@ export function BookingRow({ booking, day, isReadOnly }: BookingRowProps): React
   const scope = useDomainScope();
   const { getMemberName } = useDirectory();
   const { id: bookingId, userId, distanceKm, syncState } = booking;
+  const { title, detail } = describeTimes(booking, day);
   const driverName = userId === scope.userId ? t('common.you') : getMemberName(userId);
   const summary =
     distanceKm === null ? (
@@ -55,9 +66,12 @@ export function BookingRow({ booking, day, isReadOnly }: BookingRowProps): React
 
   return (
     <ListRow
-      title={formatBookingTimes(booking, day)}
+      title={title}
       subtitle={
-        <RowCaption text={driverName} syncState={isUnconfirmed ? undefined : syncState}>
+        <RowCaption
+          text={joinCaption(detail, driverName)}
+          syncState={isUnconfirmed ? undefined : syncState}
+        >
           {isUnconfirmed && summary}
         </RowCaption>
       }

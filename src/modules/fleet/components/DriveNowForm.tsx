@@ -16,7 +16,7 @@ import { useForm } from '../../../components/forms/useForm';
 import { useNow } from '../../../hooks/useNow';
 import { useWrites } from '../../../hooks/useWrites';
 import { formatKilometres } from '../fleet-appearance';
-import { createOdometerSchema, useReadingConfirmation } from '../odometer';
+import { createOdometerSchema, describeUnlikelyReading, useReadingConfirmation } from '../odometer';
 import { suggestImmediateRange } from '../schedule';
 import { useAvailability } from '../useAvailability';
 import { OdometerField } from './OdometerField';
@@ -60,7 +60,8 @@ export function DriveNowForm({ vehicle }: { vehicle: Vehicle }): ReactElement {
       odometerOut: String(vehicle.odometerKm),
     },
     schema: z.object({ range: availability.timeRangeSchema, odometerOut: createOdometerSchema() }),
-    confirmSubmit: ({ odometerOut }) => confirmReading(odometerOut, vehicle.odometerKm),
+    confirmSubmit: ({ odometerOut }) =>
+      confirmReading(odometerOut, describeUnlikelyReading(odometerOut, vehicle.odometerKm)),
     onSubmit: handleSubmit,
   });
   return (

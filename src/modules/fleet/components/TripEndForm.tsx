@@ -8,7 +8,7 @@ import { useForm } from '../../../components/forms/useForm';
 import { StatRow } from '../../../components/StatRow';
 import { useWrites } from '../../../hooks/useWrites';
 import { formatKilometres } from '../fleet-appearance';
-import { createOdometerSchema, useReadingConfirmation } from '../odometer';
+import { createOdometerSchema, describeUnlikelyReading, useReadingConfirmation } from '../odometer';
 import type { VehicleBooking } from './BookingLoader';
 import { OdometerField } from './OdometerField';
 import { VehicleCard } from './VehicleCard';
@@ -28,7 +28,13 @@ export function TripEndForm({ vehicle, booking }: VehicleBooking): ReactElement 
   const form = useForm({
     initialValues: { odometerIn: String(Math.max(odometerOut, vehicle.odometerKm)) },
     schema: z.object({ odometerIn: readingSchema }),
-    confirmSubmit: ({ odometerIn }) => confirmReading(odometerIn, odometerOut),
+    confirmSubmit: ({ odometerIn }) =>
+      confirmReading(
+        odometerIn,
+        odometerIn === odometerOut
+          ? t('fleet.odometer.unchangedMessage')
+          : describeUnlikelyReading(odometerIn, odometerOut),
+      ),
     onSubmit: ({ odometerIn }) =>
       submitForm(buildTripEnd(booking, odometerIn), t('fleet.trip.toasts.ended')),
   });

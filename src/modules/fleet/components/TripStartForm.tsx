@@ -11,7 +11,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useWrites } from '../../../hooks/useWrites';
 import { formatDayAndTime } from '../../../i18n/format-dates';
 import { formatKilometres } from '../fleet-appearance';
-import { createOdometerSchema, useReadingConfirmation } from '../odometer';
+import { createOdometerSchema, describeUnlikelyReading, useReadingConfirmation } from '../odometer';
 import { containsInstant, hasOverlap } from '../schedule';
 import { useAvailability } from '../useAvailability';
 import type { VehicleBooking } from './BookingLoader';
@@ -33,7 +33,8 @@ export function TripStartForm({ vehicle, booking }: VehicleBooking): ReactElemen
   const form = useForm({
     initialValues: { odometerOut: String(vehicle.odometerKm) },
     schema: z.object({ odometerOut: createOdometerSchema() }),
-    confirmSubmit: ({ odometerOut }) => confirmReading(odometerOut, vehicle.odometerKm),
+    confirmSubmit: ({ odometerOut }) =>
+      confirmReading(odometerOut, describeUnlikelyReading(odometerOut, vehicle.odometerKm)),
     onSubmit: ({ odometerOut }) =>
       submitForm(buildTripStart(booking, odometerOut), t('fleet.trip.toasts.started')),
   });

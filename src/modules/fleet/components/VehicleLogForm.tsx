@@ -25,7 +25,7 @@ import { formatIsoDate, parseDate } from '../../../i18n/format-dates';
 import { spacing } from '../../../theme';
 import { getChangedFields } from '../../../utils/changed-fields';
 import { LOG_APPEARANCES } from '../fleet-appearance';
-import { useReadingConfirmation } from '../odometer';
+import { describeUnlikelyReading, useReadingConfirmation } from '../odometer';
 import {
   createLogFormSchema,
   getLogValues,
@@ -63,7 +63,8 @@ export function VehicleLogForm({ vehicle, log }: VehicleLogFormProps): ReactElem
     schema: createLogFormSchema,
     // A log can be entered days later, so a reading below the vehicle's is not unusual.
     confirmSubmit: async ({ odometerKm }) =>
-      odometerKm < vehicle.odometerKm || confirmReading(odometerKm, vehicle.odometerKm),
+      odometerKm < vehicle.odometerKm ||
+      confirmReading(odometerKm, describeUnlikelyReading(odometerKm, vehicle.odometerKm)),
     onSubmit: handleSubmit,
   });
   const { values, setValues } = form;

@@ -61,6 +61,21 @@ it('names the driver of an overlap that only the server knows', async () => {
   );
 });
 
+it('does not offer to start the trip of a refused booking', async () => {
+  await openFleet({
+    routes: { 'POST /domains/*/bookings': respondWithError(422, 'vehicle_unknown') },
+  });
+  await pressButton(VEHICLE_ROW_NAME);
+  await setOnline(false);
+  await pressButton('Book vehicle');
+  await pressButton('Confirm booking');
+  await setOnline(true);
+
+  await pressButton(/Not booked/);
+
+  expect(screen.queryByRole('button', { name: 'Start trip' })).toBeNull();
+});
+
 it('cancels the booking of "Drive now" when its trip is refused', async () => {
   const { api } = await openFleet({
     routes: {

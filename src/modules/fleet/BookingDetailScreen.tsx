@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBooking, type Booking } from '../../api/fleet/booking-queries';
 import { useDomainScope } from '../../api/scope';
+import { hasStalledCreate } from '../../api/writes';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MemberValueRow } from '../../components/lists/MemberValueRow';
@@ -34,19 +35,22 @@ interface BookingDetailProps {
 function BookingDetail({ booking, onRefresh }: BookingDetailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId } = useDomainScope();
+  const scope = useDomainScope();
   const { id: bookingId, vehicleId, startAt, endAt, distanceKm } = booking;
   const vehicle = useLiveVehicle(vehicleId).data;
-  const isClaimable = booking.status === 'finished' && booking.userId === userId;
+  const isClaimable = booking.status === 'finished' && booking.userId === scope.userId;
+  const isReserved = booking.status === 'reserved';
+  const isRefusedReservation = isReserved && hasStalledCreate(scope, bookingId);
   const footer = isClaimable ? (
     <Button
       label={t('fleet.trip.claimExpense')}
       onPress={() => navigation.navigate('ClaimForm', { bookingId })}
     />
   ) : (
-    vehicle && hasTripAction(booking, vehicle) && <TripButton booking={booking} />
+    vehicle &&
+    !isRefusedReservation &&
+    hasTripAction(booking, vehicle) && <TripButton booking={booking} />
   );
-  const isReserved = booking.status === 'reserved';
 
   return (
     <Screen

@@ -42,8 +42,9 @@ export function parseAnswers(fields: ProcessField[], input: Record<string, unkno
     const schema = field.required ? getAnswerSchema(field) : getAnswerSchema(field).nullable();
     const result = schema.safeParse(isBlank(value) ? null : value);
     data[field.key] = result.data ?? null;
-    for (const { message } of result.error?.issues ?? []) {
-      errors.push({ path: `data.${field.key}`, message });
+    const firstIssue = result.error?.issues[0];
+    if (firstIssue) {
+      errors.push({ path: `data.${field.key}`, message: firstIssue.message });
     }
   }
 

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useApprovals } from '../../api/approvals';
+import { useSummary } from '../../api/overview';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/lists/ListRow';
 import { MemberAvatar } from '../../components/MemberAvatar';
@@ -10,72 +12,34 @@ import { TabScreen } from '../../components/screen/TabScreen';
 import { useCurrentDomain } from '../../contexts/domain';
 import { useCurrentUser } from '../../contexts/session';
 import { joinCaption } from '../../utils/text';
-import { ModuleTile } from './components/ModuleTile';
-
-const TILE_GAP = 10;
+import { ApprovalsCard } from './components/ApprovalsCard';
+import { CARD_GAP, ModuleTiles } from './components/ModuleTiles';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const { role, permissions } = useCurrentDomain();
+  const { role } = useCurrentDomain();
+  const summary = useSummary();
+  const approvals = useApprovals();
   return (
     <TabScreen title={t('common.tabs.more')}>
-      <ScrollContent>
-        <Card>
-          <ListRow
-            title={user.displayName}
-            subtitle={joinCaption(t(`common.roles.${role}`), t(`common.presence.${user.presence}`))}
-            leading={<MemberAvatar userId={user.id} size={44} hasPresence />}
-            hasChevron
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </Card>
-        <View style={styles.tiles}>
-          <ModuleTile
-            icon="folder"
-            tone="info"
-            label={t('more.documents')}
-            onPress={() => navigation.navigate('Documents', {})}
-          />
-          <ModuleTile
-            icon="git-network"
-            tone="accent"
-            label={t('more.processes')}
-            onPress={() => navigation.navigate('Processes')}
-          />
-          <ModuleTile
-            icon="car"
-            tone="success"
-            label={t('more.fleet')}
-            onPress={() => navigation.navigate('Fleet')}
-          />
-          <ModuleTile
-            icon="receipt"
-            tone="warning"
-            label={t('more.claims')}
-            onPress={() => navigation.navigate('Claims')}
-          />
-          <ModuleTile
-            icon="id-card"
-            tone="info"
-            label={t('more.people')}
-            onPress={() => navigation.navigate('People')}
-          />
-          {permissions.canAdminister && (
-            <ModuleTile
-              icon="business"
-              tone="accent"
-              label={t('more.administration')}
-              onPress={() => navigation.navigate('Administration')}
+      <ScrollContent onRefresh={() => Promise.all([summary.refetch(), approvals.refetch()])}>
+        <View style={styles.cards}>
+          <Card>
+            <ListRow
+              title={user.displayName}
+              subtitle={joinCaption(
+                t(`common.roles.${role}`),
+                t(`common.presence.${user.presence}`),
+              )}
+              leading={<MemberAvatar userId={user.id} size={44} hasPresence />}
+              hasChevron
+              onPress={() => navigation.navigate('Settings')}
             />
-          )}
-          <ModuleTile
-            icon="settings"
-            tone="neutral"
-            label={t('more.settings')}
-            onPress={() => navigation.navigate('Settings')}
-          />
+          </Card>
+          <ApprovalsCard />
+          <ModuleTiles summary={summary.data} />
         </View>
       </ScrollContent>
     </TabScreen>
@@ -83,11 +47,5 @@ export function MoreScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: TILE_GAP,
-    marginTop: TILE_GAP,
-  },
+  cards: { gap: CARD_GAP },
 });

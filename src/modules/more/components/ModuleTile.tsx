@@ -1,28 +1,45 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Action } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile, type IconTileProps } from '../../../components/IconTile';
+import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme';
 
+// Below this width, at the user's text size, the longest label doesn't fit in half a row.
+const MIN_TWO_COLUMN_WIDTH = 345;
+
 interface ModuleTileProps extends Action, IconTileProps {
-  summary?: string;
+  summary: string;
 }
 
-export function ModuleTile({ label, summary, onPress, icon, tone }: ModuleTileProps): ReactElement {
+export function ModuleTile({
+  label,
+  summary,
+  onPress,
+  ...iconProps
+}: ModuleTileProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_TWO_COLUMN_WIDTH) {
+    return (
+      <Card style={styles.row}>
+        <ListRow
+          title={label}
+          subtitle={summary}
+          leading={<IconTile {...iconProps} />}
+          hasChevron
+          onPress={onPress}
+        />
+      </Card>
+    );
+  }
   return (
-    <Card style={styles.card}>
+    <Card style={styles.tile}>
       <Touchable feedback="highlight" onPress={onPress} style={styles.content}>
-        <IconTile icon={icon} tone={tone} />
-        <Text
-          variant="rowTitle"
-          weight="semibold"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.label}
-        >
+        <IconTile {...iconProps} />
+        <Text variant="rowTitle" weight="semibold" style={styles.label}>
           {label}
         </Text>
         <Text variant="caption" color="textMuted">
@@ -34,7 +51,8 @@ export function ModuleTile({ label, summary, onPress, icon, tone }: ModuleTilePr
 }
 
 const styles = StyleSheet.create({
-  card: { width: '48.5%' },
+  row: { width: '100%' },
+  tile: { flexGrow: 1, flexBasis: '40%' },
   content: { flexGrow: 1, gap: 2, padding: 14, paddingRight: spacing.xs },
   label: { marginTop: spacing.sm },
 });

@@ -1,0 +1,46 @@
+import { expect, test } from '../support/fixtures';
+import { captureScreen, demoLogins } from './capture';
+
+test('More, approvals and team', async ({ app }) => {
+  await app.openHome(demoLogins.manager, 'Norfield');
+  await app.openTab('More');
+  await expect(app.getButton(/^Fleet.*available/)).toBeVisible();
+  await captureScreen(app, 'overview-more');
+
+  await app.pressButton(/waiting for your approval/);
+  await captureScreen(app, 'overview-approvals');
+
+  await app.pressButton('Back');
+  await app.pressButton(/^Team/);
+  await expect(app.getText('Tasks completed')).toBeVisible();
+  await captureScreen(app, 'overview-team');
+
+  await app.pressButton(/^Jon Lindqvist/);
+  await app.waitForContent();
+  await captureScreen(app, 'overview-member-tasks');
+});
+
+test('search', async ({ app }) => {
+  await app.openHome(demoLogins.manager, 'Norfield');
+  await app.pressButton('Search');
+  await captureScreen(app, 'overview-search-start');
+
+  await app.page.getByRole('searchbox').fill('harb');
+  await expect(app.getByRole('heading', 'Tickets')).toBeVisible();
+  await captureScreen(app, 'overview-search-results');
+
+  await app.goOffline();
+  await captureScreen(app, 'overview-search-offline');
+});
+
+test('a new domain: team and export', async ({ app, company }) => {
+  await app.openHome(company.admin);
+  await app.openModule('Team');
+  await expect(app.getText('Tasks completed')).toBeVisible();
+  await captureScreen(app, 'overview-team-new');
+
+  await app.pressButton('Back');
+  await app.pressButton(/^Reimbursements/);
+  await app.pressButton('Export as CSV');
+  await captureScreen(app, 'overview-export');
+});

@@ -1,0 +1,23 @@
+export const search = {
+  title: 'Search',
+  fieldLabel: 'Search {{name}}',
+  all: 'All',
+  showAll: 'Show all',
+  groups: {
+    tasks: 'Tasks',
+    events: 'Events',
+    tickets: 'Tickets',
+    documents: 'Documents',
+    processes: 'Processes',
+    vehicles: 'Vehicles',
+    claims: 'Claims',
+    people: 'People',
+  },
+  running: 'Running',
+  archived: 'Archived',
+  introTitle: 'Find anything',
+  introMessage: 'Tasks, events, tickets, documents, processes, vehicles, claims and people.',
+  offlineTitle: 'Search needs a connection',
+  offlineMessage: 'Your saved lists still work, and Tasks and Inbox can be filtered offline.',
+  limitReached: 'These are the first {{limit}} matches. Add a word to narrow them down.',
+};

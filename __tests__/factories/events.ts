@@ -12,6 +12,7 @@ export function buildEvent(fields) {
     endDate: null,
     location: null,
     reminderMin: null,
+    ticketId: null,
     creatorId: 'jon',
     attendees: [
       { userId: 'jon', response: 'accepted' },

@@ -5,6 +5,7 @@ export function buildTask(fields) {
     title: 'Inspect boiler',
     description: null,
     assigneeId: 'maya',
+    ticketId: null,
     creatorId: 'maya',
     dueAt: null,
     priority: 'normal',

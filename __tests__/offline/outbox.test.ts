@@ -88,3 +88,11 @@ it('drops the edits that a replacing create supersedes', async () => {
 
   expect(outbox.getItems()).toMatchObject([{ op: 'task.create' }]);
 });
+
+it('replaces a rejected create with the delete of its record', async () => {
+  const { outbox } = await openOutboxWithRejectedCreate();
+
+  await outbox.addWrite(buildWrite({ effect: 'delete' }));
+
+  expect(outbox.getItems()).toMatchObject([{ effect: 'delete', state: 'pending' }]);
+});

@@ -6,7 +6,6 @@ import {
   type OutboxWrite,
 } from '../offline/outbox-item';
 import type { Synced } from '../offline/pending-overlay';
-import type { RelatedChange } from '../offline/related-change';
 import { waitForItem } from '../offline/wait-for-item';
 import { AppError } from '../utils/app-error';
 import { isOnline } from './connectivity';
@@ -18,7 +17,13 @@ const FORM_WAIT_TIMEOUT_MS = 1500;
 
 export interface Write<Item extends Identified> extends Pick<
   OutboxWrite,
-  'effect' | 'elementPatch' | 'title' | 'subtitle' | 'referencedIds' | 'requiresEarlierWrites'
+  | 'effect'
+  | 'elementPatch'
+  | 'relatedChange'
+  | 'title'
+  | 'subtitle'
+  | 'referencedIds'
+  | 'requiresEarlierWrites'
 > {
   /** `<resource type>.<operation>`. Each has a label under `operations` in the translations. */
   op: OperationName;
@@ -30,7 +35,6 @@ export interface Write<Item extends Identified> extends Pick<
   /** The files whose keys the request's body holds. Those that are still local are uploaded first. */
   files?: FileInfo[];
   supersededOps?: OperationName[];
-  relatedChange?: RelatedChange;
 }
 
 export type WriteOutcome = 'sent' | 'queued';

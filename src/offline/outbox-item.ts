@@ -8,7 +8,8 @@ export interface Identified {
 }
 
 export interface HttpRequest {
-  method: 'get' | 'post' | 'put' | 'patch' | 'elementPatch' | 'localFiles' | 'delete';
+  method:
+    'get' | 'post' | 'put' | 'patch' | 'elementPatch' | 'relatedChange' | 'localFiles' | 'delete';
   url: string;
   params?: object;
   data?: unknown;
@@ -19,6 +20,15 @@ export interface ElementPatch {
   field: string;
   element: Identified;
   isRemoved?: boolean;
+}
+
+/** What a write does to a second record, such as a reply that reopens its ticket. */
+export interface RelatedChange extends Pick<
+  OutboxItem,
+  'resourceType' | 'effect' | 'baseRecord' | 'patch'
+> {
+  /** The field of the write's response that holds the second record. */
+  responseField: string;
 }
 
 /** One unsent write. It is stored as JSON, so it holds plain data only. */
@@ -44,6 +54,7 @@ export interface OutboxItem {
   patch: object;
   /** A change to one element of an array field, such as a checklist item. */
   elementPatch?: ElementPatch;
+  relatedChange?: RelatedChange;
   localFiles: LocalFile[];
   /** Earlier items that must succeed before this one is sent. */
   dependencyIds: string[];
@@ -67,6 +78,7 @@ export interface OutboxWrite extends Pick<
   | 'baseRecord'
   | 'patch'
   | 'elementPatch'
+  | 'relatedChange'
   | 'localFiles'
 > {
   /** Other records that the request refers to. The write depends on their unsent creates. */

@@ -50,13 +50,17 @@ export class Outbox {
     this.publishItems(entries.map((entry) => entry.value));
   }
 
-  /** Appends a write. A create of a record whose earlier create has stalled replaces that item. */
+  /** Appends a write. Creating or deleting a record whose create has stalled replaces that item. */
   addWrite(write: OutboxWrite): Promise<OutboxItem> {
     return this.runSerially(async () => {
       const stalledCreate = findStalledCreate(this.getItems(), write.baseRecord.id);
-      return write.effect === 'create' && stalledCreate
-        ? this.replaceCreate(stalledCreate, write)
-        : this.appendWrite(write, randomUUID());
+      if (stalledCreate && write.effect === 'create') {
+        return this.replaceCreate(stalledCreate, write);
+      }
+      if (stalledCreate && write.effect === 'delete') {
+        await this.deleteWithDependents([stalledCreate.id]);
+      }
+      return this.appendWrite(write, randomUUID());
     });
   }
 
@@ -88,13 +92,15 @@ export class Outbox {
 
   /** Removes items that will not be sent, with the items that depend on them. */
   discardItems(itemIds: string[]): Promise<void> {
-    return this.runSerially(async () => {
-      const dependentIds = findDependents(this.getItems(), itemIds).map((item) => item.id);
-      // Dependents go first, so that an interruption can't leave one unblocked.
-      for (const itemId of [...itemIds, ...dependentIds].reverse()) {
-        await this.deleteItem(itemId);
-      }
-    });
+    return this.runSerially(() => this.deleteWithDependents(itemIds));
+  }
+
+  private async deleteWithDependents(itemIds: string[]): Promise<void> {
+    const dependentIds = findDependents(this.getItems(), itemIds).map((item) => item.id);
+    // Dependents go first, so that an interruption can't leave one unblocked.
+    for (const itemId of [...itemIds, ...dependentIds].reverse()) {
+      await this.deleteItem(itemId);
+    }
   }
 
   private appendWrite(

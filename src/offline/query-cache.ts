@@ -1,6 +1,6 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { HttpRequest, Identified, OutboxItem } from './outbox-item';
-import { buildRelatedItem, type ItemWithRelatedChange } from './related-change';
+import { buildRelatedItem } from './related-change';
 
 export interface Page<Item> {
   items: Item[];
@@ -110,7 +110,7 @@ async function cacheWrittenRecord(
 /** Writes a sent item's response into the queries and cached lists of the records that it changed. */
 export async function applyResponseToCache(
   queryClient: QueryClient,
-  item: ItemWithRelatedChange,
+  item: OutboxItem,
   response: unknown,
 ): Promise<void> {
   await cacheWrittenRecord(queryClient, item, response);

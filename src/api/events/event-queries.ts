@@ -50,6 +50,10 @@ export function getMonthPeriod(month: Date): { from: string; to: string } {
   };
 }
 
+function compareByStart(left: CalendarEvent, right: CalendarEvent): number {
+  return compareStrings(left.startAt, right.startAt) || compareStrings(left.id, right.id);
+}
+
 /** The events of the month that contains `month`. The lists of adjacent months overlap. */
 export function defineMonthEventList(
   { domainId }: DomainScope,
@@ -63,8 +67,7 @@ export function defineMonthEventList(
       query: { from, to, limit: LIMITS.pageSize },
     }),
     includesRecord: (event) => event.startAt < to && event.endAt > from,
-    compareRecords: (left, right) =>
-      compareStrings(left.startAt, right.startAt) || compareStrings(left.id, right.id),
+    compareRecords: compareByStart,
     isLoadedWhole: true,
   };
 }
@@ -79,6 +82,24 @@ export function useMonthEvents(month: Date): ListResult<CalendarEvent> {
       [scope, year, monthIndex],
     ),
   );
+}
+
+export function useTicketEvents(ticketId: string): ListResult<CalendarEvent> {
+  const { domainId } = useDomainScope();
+  const definition = useMemo(
+    (): ListDefinition<CalendarEvent> => ({
+      resourceType: 'event',
+      request: buildRequest('get', '/domains/{domainId}/events', {
+        path: { domainId },
+        query: { ticketId },
+      }),
+      where: { ticketId },
+      compareRecords: compareByStart,
+      isLoadedWhole: true,
+    }),
+    [domainId, ticketId],
+  );
+  return useList(definition);
 }
 
 export function useEvent(eventId: string): RecordResult<CalendarEvent> {

@@ -7,7 +7,7 @@ const TIME_FIELDS = ['startAt', 'endAt', 'allDay', 'startDate', 'endDate'] as co
 
 export type EventTimes = Pick<CalendarEvent, (typeof TIME_FIELDS)[number]>;
 export type EventInput = EventTimes &
-  Pick<CalendarEvent, 'id' | 'title' | 'location' | 'teamId' | 'reminderMin'> & {
+  Pick<CalendarEvent, 'id' | 'title' | 'location' | 'teamId' | 'ticketId' | 'reminderMin'> & {
     attendeeIds: string[];
   };
 
@@ -43,7 +43,7 @@ export function buildEventCreate(scope: DomainScope, input: EventInput): Write<C
       path: { domainId },
       body: input,
     }),
-    referencedIds: input.teamId ? [input.teamId] : [],
+    referencedIds: input.ticketId ? [input.ticketId] : [],
     supersededOps: ['event.update'],
   };
 }
@@ -73,7 +73,6 @@ export function buildEventUpdate(
     record: event,
     patch: { ...fields, attendees },
     request: buildRequest('patch', EVENT_PATH, { path: getEventPath(event), body }),
-    referencedIds: changes.teamId ? [changes.teamId] : [],
   };
 }
 

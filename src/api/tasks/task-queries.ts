@@ -88,6 +88,24 @@ export function useTasks({ filter, assigneeId, searchText }: TaskListOptions): L
   );
 }
 
+export function useTicketTasks(ticketId: string): ListResult<Task> {
+  const { domainId } = useDomainScope();
+  const definition = useMemo(
+    (): ListDefinition<Task> => ({
+      resourceType: 'task',
+      request: buildRequest('get', '/domains/{domainId}/tasks', {
+        path: { domainId },
+        query: { ticketId },
+      }),
+      where: { ticketId },
+      compareRecords: compareByDueDate,
+      isLoadedWhole: true,
+    }),
+    [domainId, ticketId],
+  );
+  return useList(definition);
+}
+
 export function useTask(taskId: string): RecordResult<Task> {
   const { domainId } = useDomainScope();
   return useRecord(

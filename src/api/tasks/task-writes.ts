@@ -10,7 +10,7 @@ export type TaskFields = Pick<
   Task,
   'title' | 'description' | 'assigneeId' | 'dueAt' | 'priority' | 'status'
 >;
-export type TaskInput = TaskFields & Pick<Task, 'id' | 'checklist'>;
+export type TaskInput = TaskFields & Pick<Task, 'id' | 'checklist' | 'ticketId'>;
 
 const TASK_PATH = '/domains/{domainId}/tasks/{taskId}';
 const CHECKLIST_ITEM_PATH = '/domains/{domainId}/tasks/{taskId}/checklist/{itemId}';
@@ -51,6 +51,7 @@ export function buildTaskCreate({ domainId, userId }: DomainScope, input: TaskIn
       path: { domainId },
       body: { ...input, occurredAt: now },
     }),
+    referencedIds: input.ticketId ? [input.ticketId] : [],
     supersededOps: ['task.update', 'task.complete', 'task.updateChecklist'],
   };
 }

@@ -66,7 +66,18 @@ export const tickets = {
     loggedByYou: 'Logged by you',
     empty: 'No messages yet. Log what the customer said, reply, or leave a note for the team.',
   },
+  linkedWork: {
+    title: 'Linked work',
+    source: 'From a ticket',
+    createTask: 'Create a task',
+    scheduleVisit: 'Schedule a visit',
+    visitTitle: 'Visit {{name}}',
+    scheduled: 'Scheduled',
+    past: 'Past',
+  },
   activity: {
+    taskCompleted: '{{author}} completed the task “{{title}}”',
+    taskUncompleted: '{{author}} marked the task “{{title}}” as not done',
     assigned: '{{author}} assigned this to {{assignee}}',
     assignedToYou: '{{author}} assigned this to you',
     taken: '{{author}} took this ticket',

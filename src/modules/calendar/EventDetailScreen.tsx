@@ -7,6 +7,7 @@ import { useDomainScope } from '../../api/scope';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { LinkedTicketSection } from '../../components/LinkedTicketSection';
 import { ListRow } from '../../components/lists/ListRow';
 import { MemberValueRow } from '../../components/lists/MemberValueRow';
 import { ValueRow } from '../../components/lists/ValueRow';
@@ -80,6 +81,7 @@ export function EventDetailScreen({
           )}
           <MemberValueRow label={t('calendar.fields.creator')} userId={event.creatorId} />
         </Card>
+        {event.ticketId !== null && <LinkedTicketSection ticketId={event.ticketId} />}
         {event.attendees.length > 0 && <AttendeeSection event={event} />}
       </ScrollContent>
     </Screen>

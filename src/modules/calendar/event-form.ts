@@ -64,6 +64,7 @@ export function createEventFormSchema(): z.ZodType<EventInput, EventFormValues> 
       endAt: z.string(),
       allDay: z.boolean(),
       teamId: z.string().nullable(),
+      ticketId: z.string().nullable(),
       attendeeIds: z
         .array(z.string())
         .max(LIMITS.attendeeCount, t('calendar.tooManyAttendees', { limit: LIMITS.attendeeCount })),
@@ -91,6 +92,7 @@ export function getNewEventValues(userId: string, prefill: EventPrefill = {}): E
     endAt: addHours(startAt, DEFAULT_DURATION_HOURS).toISOString(),
     allDay: false,
     teamId: null,
+    ticketId: null,
     attendeeIds: [userId],
     reminderMin: DEFAULT_REMINDER_MIN,
     ...prefill,
@@ -102,7 +104,7 @@ function buildLocalInstant(date: string, hour: number): string {
 }
 
 export function getEventValues(event: CalendarEvent): EventFormValues {
-  const { id, title, allDay, startDate, endDate, teamId, reminderMin } = event;
+  const { id, title, allDay, startDate, endDate, teamId, ticketId, reminderMin } = event;
   const endHour = DEFAULT_START_HOUR + DEFAULT_DURATION_HOURS;
   return {
     id,
@@ -112,6 +114,7 @@ export function getEventValues(event: CalendarEvent): EventFormValues {
     endAt: endDate ? buildLocalInstant(endDate, endHour) : event.endAt,
     allDay,
     teamId,
+    ticketId,
     attendeeIds: event.attendees.map(({ userId }) => userId),
     reminderMin,
   };

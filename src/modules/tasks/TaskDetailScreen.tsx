@@ -12,6 +12,7 @@ import {
 import { Button } from '../../components/Button';
 import { CommentSection } from '../../components/comments/CommentSection';
 import { Composer } from '../../components/comments/Composer';
+import { LinkedTicketSection } from '../../components/LinkedTicketSection';
 import { FallbackScreen } from '../../components/screen/FallbackScreen';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
@@ -95,6 +96,7 @@ export function TaskDetailScreen({
             style={styles.takeButton}
           />
         )}
+        {task.ticketId !== null && <LinkedTicketSection ticketId={task.ticketId} />}
         <ChecklistSection task={task} />
         <AttachmentSection task={task} />
         <CommentSection comments={comments} commentCount={task.commentCount} />

@@ -22,10 +22,10 @@ function ExistingTaskForm({ taskId }: { taskId: string }): ReactElement {
 
 export function TaskFormScreen({ route }: StaticScreenProps<TaskRoutes['TaskForm']>): ReactElement {
   const { userId } = useDomainScope();
-  const { taskId, assigneeId = userId } = route.params;
+  const { taskId, prefill } = route.params;
   return taskId ? (
     <ExistingTaskForm taskId={taskId} />
   ) : (
-    <TaskForm initialValues={getNewTaskValues(assigneeId)} />
+    <TaskForm initialValues={getNewTaskValues(userId, prefill)} />
   );
 }

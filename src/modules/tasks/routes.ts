@@ -1,6 +1,8 @@
+import type { TaskPrefill } from './task-form';
+
 export type TaskRoutes = {
   MemberTasks: { userId: string };
   TaskDetail: { taskId: string };
-  /** Edits `taskId`, or creates a task, for `assigneeId` if that is given. */
-  TaskForm: { taskId?: string; assigneeId?: string };
+  /** Edits `taskId`, or creates a task that starts with the values in `prefill`. */
+  TaskForm: { taskId?: string; prefill?: TaskPrefill };
 };

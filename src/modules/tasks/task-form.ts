@@ -11,6 +11,7 @@ import {
 } from '../../components/forms/text-schemas';
 
 export type TaskFormValues = TaskInput & { description: string };
+export type TaskPrefill = Partial<Omit<TaskFormValues, 'id'>>;
 
 export function createTaskFormSchema(): z.ZodType<TaskInput, TaskFormValues> {
   const checklistItemSchema = z.object({
@@ -23,6 +24,7 @@ export function createTaskFormSchema(): z.ZodType<TaskInput, TaskFormValues> {
     title: createRequiredTextSchema(LIMITS.titleLength, t('tasks.titleRequired')),
     description: createOptionalTextSchema(LIMITS.longTextLength),
     assigneeId: z.string().nullable(),
+    ticketId: z.string().nullable(),
     dueAt: z.string().nullable(),
     priority: z.enum(TASK_PRIORITIES),
     status: z.enum(TASK_STATUSES),
@@ -32,37 +34,21 @@ export function createTaskFormSchema(): z.ZodType<TaskInput, TaskFormValues> {
   });
 }
 
-export function getNewTaskValues(assigneeId: string): TaskFormValues {
+export function getNewTaskValues(userId: string, prefill?: TaskPrefill): TaskFormValues {
   return {
     id: randomUUID(),
     title: '',
     description: '',
-    assigneeId,
+    assigneeId: userId,
+    ticketId: null,
     dueAt: null,
     priority: 'normal',
     status: 'todo',
     checklist: [],
+    ...prefill,
   };
 }
 
-export function getTaskValues({
-  id,
-  title,
-  description,
-  assigneeId,
-  dueAt,
-  priority,
-  status,
-  checklist,
-}: Task): TaskFormValues {
-  return {
-    id,
-    title,
-    description: description ?? '',
-    assigneeId,
-    dueAt,
-    priority,
-    status,
-    checklist,
-  };
+export function getTaskValues(task: Task): TaskFormValues {
+  return { ...task, description: task.description ?? '' };
 }

@@ -25,6 +25,7 @@ export class CalendarEvent extends Model<
   declare location: CreationOptional<string | null>;
   declare reminderMin: CreationOptional<number | null>;
   declare creatorId: string;
+  declare ticketId: CreationOptional<string | null>;
   declare createdAt: CreationOptional<Date>;
   declare updatedAt: CreationOptional<Date>;
 }
@@ -46,6 +47,7 @@ export function initializeCalendarEvent(sequelize: Sequelize): void {
       location: DataTypes.TEXT,
       reminderMin: DataTypes.INTEGER,
       creatorId: DataTypes.UUID,
+      ticketId: DataTypes.UUID,
       createdAt: DataTypes.DATE,
       updatedAt: DataTypes.DATE,
     },

@@ -22,7 +22,8 @@ export const OPEN_TICKET_CONDITION: { status: TicketStatus[] } = {
 export type TicketActivity =
   | { kind: 'status_changed'; status: TicketStatus }
   | { kind: 'assignee_changed'; assigneeId: string | null }
-  | { kind: 'assignee_left' };
+  | { kind: 'assignee_left' }
+  | { kind: 'task_completion_changed'; title: string; isCompleted: boolean };
 
 export class Ticket extends Model<InferAttributes<Ticket>, InferCreationAttributes<Ticket>> {
   declare id: CreationOptional<string>;

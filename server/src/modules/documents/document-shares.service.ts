@@ -40,6 +40,7 @@ export async function unshareDocument(
   teamId: string,
 ): Promise<DocumentResponse> {
   const document = await findEditableDocument(membership, documentId);
+  await requireTeam(membership.domainId, teamId);
 
   await document.update(
     { sharedTeamIds: document.sharedTeamIds.filter((id) => id !== teamId) },

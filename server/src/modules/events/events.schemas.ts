@@ -31,6 +31,7 @@ export const eventSchema = z
     location: z.string().nullable(),
     reminderMin: z.int().nullable(),
     creatorId: z.uuid(),
+    ticketId: z.uuid().nullable(),
     attendees: z.array(z.object({ userId: z.uuid(), response: z.enum(ATTENDEE_RESPONSES) })),
     createdAt: instantSchema,
     updatedAt: instantSchema,
@@ -39,6 +40,7 @@ export const eventSchema = z
   .meta({ id: 'Event' });
 
 export const listEventsQuerySchema = pageQuerySchema.extend({
+  ticketId: idSchema.optional(),
   from: instantInputSchema.optional().meta({ description: 'Lists events whose endAt is later.' }),
   to: instantInputSchema.optional().meta({ description: 'Lists events whose startAt is earlier.' }),
 });
@@ -65,6 +67,7 @@ const editableFieldsSchema = z
 export const createEventSchema = editableFieldsSchema
   .extend({
     id: idSchema.optional(),
+    ticketId: idSchema.nullish(),
     title: titleSchema,
     startAt: instantInputSchema,
     endAt: instantInputSchema,

@@ -7,6 +7,7 @@ import { ApiError, assertAllowed, requireRecord } from '../../http/errors.js';
 import { findPage, mapPage, type Page, type PageOrder } from '../../http/pagination.js';
 import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { requireTeam } from '../teams/require-team.js';
+import { assertLinkableTicket } from '../tickets/linked-work.js';
 import {
   findAttendeeIds,
   findAttendeesByEvent,
@@ -91,7 +92,10 @@ export async function listEvents(
   if (query.from && query.to) {
     assertTimeRange(query.from, query.to);
   }
-  const where = { [Op.and]: [buildEventScope(membership), buildOverlapCondition(query)] };
+  const where = {
+    ...(query.ticketId && { ticketId: query.ticketId }),
+    [Op.and]: [buildEventScope(membership), buildOverlapCondition(query)],
+  };
   const page = await findPage(CalendarEvent, { where, order: START_ORDER, page: query });
   const attendeesByEvent = await findAttendeesByEvent(page.items.map((event) => event.id));
   return mapPage(page, (event) =>
@@ -114,6 +118,7 @@ export async function createEvent(
   if (fields.teamId) {
     await requireTeam(membership.domainId, fields.teamId);
   }
+  await assertLinkableTicket(membership.domainId, fields.ticketId);
 
   const event = await CalendarEvent.create({
     ...fields,

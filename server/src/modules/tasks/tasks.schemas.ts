@@ -33,6 +33,7 @@ export const taskSchema = z
     description: z.string().nullable(),
     assigneeId: z.uuid().nullable(),
     creatorId: z.uuid(),
+    ticketId: z.uuid().nullable(),
     dueAt: instantSchema.nullable(),
     priority: prioritySchema,
     status: statusSchema,
@@ -48,6 +49,7 @@ export const taskSchema = z
   .meta({ id: 'Task' });
 
 export const listTasksQuerySchema = pageQuerySchema.extend({
+  ticketId: idSchema.optional(),
   filter: z
     .enum(['mine', 'team', 'overdue', 'done'])
     .optional()
@@ -93,6 +95,7 @@ const editableFieldsSchema = z
 export const createTaskSchema = editableFieldsSchema
   .extend({
     id: idSchema.optional(),
+    ticketId: idSchema.nullish(),
     title: titleSchema,
     priority: prioritySchema.default('normal'),
     status: statusSchema.default('todo'),

@@ -15,6 +15,7 @@ import { deleteComments } from '../comments/comments.service.js';
 import { detachFiles } from '../files/file-references.js';
 import { findActiveMembers, requireActiveMembers } from '../members/active-members.js';
 import { notifyUsers } from '../notifications/notify-users.js';
+import { assertLinkableTicket, recordTaskCompletionChange } from '../tickets/linked-work.js';
 import { assertStatusTransition, buildOverdueCondition, buildStatusFields } from './task-status.js';
 import {
   buildTeamScope,
@@ -128,6 +129,7 @@ export async function listTasks(
   const { conditions, order } = buildSelection(membership, query);
   const where = {
     domainId: membership.domainId,
+    ...(query.ticketId && { ticketId: query.ticketId }),
     [Op.and]: [...conditions, buildSearchCondition(query.q)],
   };
   const page = await findPage(Task, { where, order, page: query });
@@ -146,6 +148,7 @@ export async function createTask(
   if (fields.assigneeId) {
     await validateAssignee(membership, fields.assigneeId);
   }
+  await assertLinkableTicket(membership.domainId, fields.ticketId);
 
   const task = await Task.create({
     ...fields,
@@ -174,7 +177,11 @@ export async function updateTask(
   }
 
   const isReassigned = task.set(fields).changed('assigneeId');
+  const hasCompletionChanged = task.changed('completedAt');
   await task.save();
+  if (hasCompletionChanged) {
+    await recordTaskCompletionChange(membership, task);
+  }
   if (isReassigned) {
     await notifyAssignee(membership, task);
   }

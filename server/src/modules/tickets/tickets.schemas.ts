@@ -41,6 +41,11 @@ const activitySchema = z
     z.object({ kind: z.literal('status_changed'), status: statusSchema }),
     z.object({ kind: z.literal('assignee_changed'), assigneeId: z.uuid().nullable() }),
     z.object({ kind: z.literal('assignee_left') }),
+    z.object({
+      kind: z.literal('task_completion_changed'),
+      title: z.string(),
+      isCompleted: z.boolean(),
+    }),
   ])
   .meta({ id: 'TicketActivity' });
 

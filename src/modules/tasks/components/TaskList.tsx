@@ -25,7 +25,7 @@ export function TaskList({
   );
   const createAction = {
     label: t('tasks.newTask'),
-    onPress: () => navigation.navigate('TaskForm', { assigneeId }),
+    onPress: () => navigation.navigate('TaskForm', { prefill: assigneeId ? { assigneeId } : {} }),
   };
   const hasEmptyAction = filter === 'mine' || filter === 'team';
 

@@ -17,7 +17,7 @@ import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useCurrentDomain, useDirectory } from '../../../contexts/domain';
 import { useNow } from '../../../hooks/useNow';
 import { formatDayAndTime } from '../../../i18n/format-dates';
-import { PRIORITY_TONES, STATUS_APPEARANCES } from '../task-appearance';
+import { PRIORITY_TONES, STATUS_APPEARANCES } from '../../../components/task-appearance';
 import { DueDateSheet } from './DueDateSheet';
 
 type PropertyValues = Pick<Task, 'status' | 'assigneeId' | 'dueAt' | 'priority'>;

@@ -14,7 +14,7 @@ import { useDirectory } from '../../../contexts/domain';
 import type { Synced } from '../../../offline/pending-overlay';
 import { spacing } from '../../../theme';
 import { joinCaption } from '../../../utils/text';
-import { PRIORITY_TONES } from '../task-appearance';
+import { PRIORITY_TONES } from '../../../components/task-appearance';
 import { formatRowDueDate } from '../task-sections';
 import { SwipeAction } from './SwipeAction';
 

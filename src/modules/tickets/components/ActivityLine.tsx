@@ -40,6 +40,13 @@ export function ActivityLine({ comment, activity }: ActivityLineProps): ReactEle
         });
       case 'assignee_changed':
         return describeAssignment(activity.assigneeId);
+      case 'task_completion_changed':
+        return t(
+          activity.isCompleted
+            ? 'tickets.activity.taskCompleted'
+            : 'tickets.activity.taskUncompleted',
+          { author, title: activity.title },
+        );
       case 'assignee_left':
         return t('tickets.activity.assigneeLeft', { author });
     }

@@ -8,6 +8,7 @@ import { ActionMenu } from '../../../components/sheets/ActionMenu';
 import type { SheetAction } from '../../../components/sheets/ActionSheet';
 import { buildMailUrl, openContactUrl } from '../../../hooks/contact-links';
 import { useWrites } from '../../../hooks/useWrites';
+import { joinCaption } from '../../../utils/text';
 import { buildMailSubject, parseCustomerContact } from '../customer-contact';
 import { useChangeStatus } from '../useChangeStatus';
 
@@ -38,6 +39,32 @@ export function TicketMenu({ ticket }: { ticket: Ticket }): ReactElement {
       label: t('tickets.take'),
       isHidden: isClosed || ticket.assigneeId === userId,
       onPress: () => queueAction(buildTicketUpdate(ticket, { assigneeId: userId })),
+    },
+    {
+      icon: 'add-circle-outline',
+      label: t('tickets.linkedWork.createTask'),
+      isHidden: isClosed,
+      onPress: () =>
+        navigation.navigate('TaskForm', {
+          prefill: {
+            ticketId: ticket.id,
+            title: ticket.subject,
+            description: joinCaption(ticket.customerName, ticket.customerContact),
+          },
+        }),
+    },
+    {
+      icon: 'calendar-outline',
+      label: t('tickets.linkedWork.scheduleVisit'),
+      isHidden: isClosed,
+      onPress: () =>
+        navigation.navigate('EventForm', {
+          prefill: {
+            ticketId: ticket.id,
+            title: t('tickets.linkedWork.visitTitle', { name: ticket.customerName }),
+            location: ticket.customerName,
+          },
+        }),
     },
     {
       icon: 'mail-outline',

@@ -15,6 +15,7 @@ import { Text } from '../../../components/Text';
 import { spacing, useTheme } from '../../../theme';
 import { buildThreadRows, type ThreadRow } from '../thread-rows';
 import { CustomerCard } from './CustomerCard';
+import { LinkedWorkSection } from './LinkedWorkSection';
 import { ThreadEntry } from './ThreadEntry';
 
 // The list follows new entries and the keyboard while its end is within this fraction of its height.
@@ -69,7 +70,12 @@ export function TicketThread({ ticket, listRef, refetchTicket }: TicketThreadPro
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      ListFooterComponent={<SyncNotice recordId={ticket.id} />}
+      ListFooterComponent={
+        <>
+          <SyncNotice recordId={ticket.id} />
+          <LinkedWorkSection ticketId={ticket.id} />
+        </>
+      }
     />
   );
 }

@@ -1,6 +1,6 @@
-import type { Task } from '../../api/tasks/task-queries';
-import type { IconTileProps } from '../../components/IconTile';
-import type { Tone } from '../../theme';
+import type { Task } from '../api/tasks/task-queries';
+import type { IconTileProps } from './IconTile';
+import type { Tone } from '../theme';
 
 export const PRIORITY_TONES: Record<Task['priority'], Tone> = {
   low: 'neutral',

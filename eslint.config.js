@@ -82,6 +82,14 @@ module.exports = defineConfig([
           ],
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/^ +$|\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'A string outside <Text> crashes on a phone, although the preview shows it.',
+        },
+      ],
       // Browsers and Jest have these, and Hermes doesn't.
       'no-restricted-globals': [
         'error',

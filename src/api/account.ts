@@ -95,6 +95,7 @@ export class Account {
   async open(): Promise<void> {
     await this.persister.start();
     await this.outbox.restoreItems();
+    this.files.restoreStorageKeys(this.outbox.getItems().flatMap((item) => item.localFiles));
     await this.files
       .listStagedKeys()
       .then((localKeys) => this.removeUnqueuedFiles(localKeys))

@@ -8,8 +8,7 @@ export interface Identified {
 }
 
 export interface HttpRequest {
-  method:
-    'get' | 'post' | 'put' | 'patch' | 'elementPatch' | 'relatedChange' | 'localFiles' | 'delete';
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   url: string;
   params?: object;
   data?: unknown;

@@ -87,7 +87,8 @@ describe('Approvals', () => {
     await setOnline(false);
     await pressButton(/^1 waiting for your approval/);
 
-    await pressButton(/^Approve/);
+    await pressButton('Approve');
+    await pressButton('Approve claim');
 
     expect(screen.getByText('Nothing to decide')).toBeOnTheScreen();
   });

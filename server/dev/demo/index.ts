@@ -5,6 +5,7 @@ import { seedCompany } from './company.js';
 import { seedDocuments } from './documents.js';
 import { seedEvents } from './events.js';
 import { seedFleet } from './fleet.js';
+import { seedLinkedWork } from './linked-work.js';
 import { seedNotifications } from './notifications.js';
 import { seedProcesses } from './processes.js';
 import { seedTasks } from './tasks.js';
@@ -21,5 +22,6 @@ export function seedDemoData(fileStorage: FileStorage): Promise<void> {
     await seedFleet(company);
     await seedClaims(company);
     await seedNotifications(company);
+    await seedLinkedWork(company);
   });
 }

@@ -5,7 +5,7 @@ import { OperatorError } from '../process.js';
 import { executeStatement, getDatabaseUrl, getSequelize, runInTransaction } from './connection.js';
 import { migrations } from './migrations/index.js';
 
-export function createMigrator(): Umzug<Sequelize> {
+function createMigrator(): Umzug<Sequelize> {
   const sequelize = getSequelize();
   return new Umzug({
     migrations,

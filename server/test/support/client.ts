@@ -12,7 +12,7 @@ export const services = createDevelopmentServices({
 });
 
 await connectDatabase(services.config.databaseUrl);
-export const httpServer = createApp(services).listen(0, '127.0.0.1').unref();
+const httpServer = createApp(services).listen(0, '127.0.0.1').unref();
 await once(httpServer, 'listening');
 
 /** Returns a supertest client. Each one reports its own address, so rate limits don't cross tests. */

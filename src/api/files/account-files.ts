@@ -38,6 +38,15 @@ export class AccountFiles {
     return { storageKey: localKey, name, mime, sizeBytes };
   }
 
+  /** Recalls the uploads that finished before a restart. */
+  restoreStorageKeys(localFiles: LocalFile[]): void {
+    for (const { localKey, storageKey } of localFiles) {
+      if (storageKey) {
+        this.storageKeysByLocalKey.set(localKey, storageKey);
+      }
+    }
+  }
+
   getLocalFiles(files: FileInfo[]): LocalFile[] {
     return files.filter(isLocalFile).map(({ storageKey: localKey, name, sizeBytes }) => ({
       localKey,

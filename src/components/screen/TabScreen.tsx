@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { DomainSwitcher } from '../domains/DomainSwitcher';
+import { IconButton } from '../IconButton';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { ReminderBanner } from '../notifications/ReminderBanner';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -18,11 +21,19 @@ export function TabScreen({
   children,
   ...titleProps
 }: PropsWithChildren<TabScreenProps>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <View style={styles.container}>
       <BrandHeader>
         <View style={styles.topRow}>
           <DomainSwitcher />
+          <IconButton
+            icon="search-outline"
+            color="onHeader"
+            label={t('common.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
           <NotificationBell />
         </View>
         <TabTitle {...titleProps} />

@@ -1,4 +1,5 @@
 import { administration } from './administration';
+import { approvals } from './approvals';
 import { auth } from './auth';
 import { calendar, eventOperations } from './calendar';
 import { claimOperations, claims } from './claims';
@@ -7,6 +8,7 @@ import { common } from './common';
 import { documentOperations, documents, folders } from './documents';
 import { domains } from './domains';
 import { errors } from './errors';
+import { csvExport } from './exports';
 import { files } from './files';
 import { fleet, fleetOperations } from './fleet';
 import { more } from './more';
@@ -14,9 +16,11 @@ import { notificationOperations, notifications } from './notifications';
 import { people } from './people';
 import { processPresets, processTemplateOperations, processTemplates } from './process-templates';
 import { processOperations, processes } from './processes';
+import { search } from './search';
 import { profileOperations, settings } from './settings';
 import { sync } from './sync';
 import { taskOperations, tasks } from './tasks';
+import { team } from './team';
 import { ticketOperations, tickets } from './tickets';
 
 const operations = {
@@ -37,11 +41,13 @@ export type OperationName = keyof typeof operations;
 
 export const en = {
   administration,
+  approvals,
   auth,
   calendar,
   claims,
   comments,
   common,
+  csvExport,
   documents,
   domains,
   errors,
@@ -55,8 +61,10 @@ export const en = {
   processPresets,
   processTemplates,
   processes,
+  search,
   settings,
   sync,
   tasks,
+  team,
   tickets,
 };

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaims } from '../../api/claims/claim-queries';
 import { ChipGroup } from '../../components/ChipGroup';
+import { ExportButton } from '../../components/ExportButton';
 import { formatListCount } from '../../components/lists/list-entries';
 import { Screen } from '../../components/screen/Screen';
 import { useCurrentDomain } from '../../contexts/domain';
@@ -38,6 +39,7 @@ function ReviewerScreen(): ReactElement {
   return (
     <Screen
       title={t('claims.title')}
+      headerRight={canAdminister && <ExportButton type="claims" />}
       subheader={
         <ChipGroup
           isScrollable

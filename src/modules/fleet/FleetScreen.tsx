@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Vehicle } from '../../api/fleet/vehicle-queries';
+import { ExportButton } from '../../components/ExportButton';
 import { SearchField } from '../../components/forms/SearchField';
 import { CardList } from '../../components/lists/CardList';
 import { Screen } from '../../components/screen/Screen';
@@ -40,6 +41,7 @@ export function FleetScreen(): ReactElement {
   return (
     <Screen
       title={t('fleet.title')}
+      headerRight={canAdminister && <ExportButton type="trips" />}
       subheader={
         vehicles.items.length >= MIN_SEARCHABLE_COUNT && (
           <View style={styles.search}>

@@ -49,7 +49,7 @@ export function PersonDetailScreen({
               <Button
                 variant="secondary"
                 label={t('people.assignTask')}
-                onPress={() => navigation.navigate('TaskForm', { assigneeId: userId })}
+                onPress={() => navigation.navigate('TaskForm', { prefill: { assigneeId: userId } })}
               />
             )}
           </ButtonRow>

@@ -5,6 +5,7 @@ import { domainScreens } from './domain-screens';
 import { fileScreens } from './file-screens';
 import { fleetScreens } from './fleet-screens';
 import { notificationScreens } from './notification-screens';
+import { overviewScreens } from './overview-screens';
 import { peopleScreens } from './people-screens';
 import { processScreens } from './process-screens';
 import { settingsScreens } from './settings-screens';
@@ -20,6 +21,7 @@ export const moduleScreens = (
     {fileScreens}
     {fleetScreens}
     {notificationScreens}
+    {overviewScreens}
     {peopleScreens}
     {processScreens}
     {settingsScreens}

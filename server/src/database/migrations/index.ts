@@ -17,6 +17,7 @@ import { createStepApproversView } from './20270109-0610-create-step-approvers-v
 import { createFleet } from './20270109-0700-create-fleet.js';
 import { createClaims } from './20270109-0800-create-claims.js';
 import { addOverviewIndexes } from './20270109-0900-add-overview-indexes.js';
+import { linkWorkToTickets } from './20270109-0910-link-work-to-tickets.js';
 
 // An explicit list, because a glob records different names for the .ts and the compiled .js files.
 export const migrations: RunnableMigration<Sequelize>[] = [
@@ -37,4 +38,5 @@ export const migrations: RunnableMigration<Sequelize>[] = [
   createFleet,
   createClaims,
   addOverviewIndexes,
+  linkWorkToTickets,
 ];

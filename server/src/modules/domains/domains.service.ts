@@ -33,7 +33,7 @@ function serializeDomain(
   };
 }
 
-export async function findDomain(domainId: string): Promise<Domain> {
+async function findDomain(domainId: string): Promise<Domain> {
   return requireRecord(await Domain.findByPk(domainId), `Domain ${domainId}`);
 }
 

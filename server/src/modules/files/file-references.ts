@@ -23,7 +23,7 @@ async function findReferencedKeys(owner: FileOwner): Promise<string[]> {
  * Makes files readable through `owner`, and returns them in the order of `storageKeys`. A file that
  * `owner` doesn't reference yet must be the caller's own upload to this domain.
  */
-export async function attachFiles(
+async function attachFiles(
   uploader: Uploader,
   owner: FileOwner,
   storageKeys: string[],

@@ -46,7 +46,7 @@ function buildResponse(
 }
 
 /** Serializes any number of plain rows with at most one query. */
-export async function serializeProcesses(
+async function serializeProcesses(
   membership: CallerMembership,
   instances: ProcessRow[],
 ): Promise<ProcessResponse[]> {

@@ -85,7 +85,7 @@ export function pressButton(name) {
 }
 
 export async function openTab(name) {
-  fireEvent.press(await screen.findByLabelText(name));
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, \\d.*)?$`)));
   await flushUpdates();
 }
 

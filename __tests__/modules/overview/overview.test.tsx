@@ -27,7 +27,7 @@ const NO_RESULTS = {
 
 async function openMore(options) {
   const app = await renderApp(options);
-  await openTab(/^More/);
+  await openTab('More');
   return app;
 }
 

@@ -67,7 +67,8 @@ export function CompletionChart({ weeks }: Pick<TeamStats, 'weeks'>): ReactEleme
           maxValue={Math.max(1, ...weeks.map((week) => week.completedCount)) * HEADROOM_FACTOR}
           barWidth={columnWidth - barGap}
           spacing={barGap}
-          initialSpacing={barGap / 2}
+          // The library applies this padding twice.
+          initialSpacing={barGap / 4}
           endSpacing={0}
           minHeight={3}
           barBorderRadius={spacing.sm}

@@ -4,25 +4,19 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarEvent } from '../../../api/events/event-queries';
 import { buildEventDelete } from '../../../api/events/event-writes';
 import { ActionMenu } from '../../../components/sheets/ActionMenu';
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useWrites } from '../../../hooks/useWrites';
+import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 
 export function EventMenu({ event }: { event: CalendarEvent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { queueAction } = useWrites();
+  const deleteRecord = useDeleteRecord();
 
-  async function handleDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleDelete(): Promise<void> {
+    return deleteRecord(buildEventDelete(event), {
       title: t('calendar.deleteTitle'),
       message: t('calendar.deleteMessage', { title: event.title }),
-      confirmLabel: t('common.delete'),
+      successMessage: t('calendar.toasts.deleted'),
     });
-    if (isConfirmed) {
-      navigation.goBack();
-      await queueAction(buildEventDelete(event), t('calendar.toasts.deleted'));
-    }
   }
 
   return (

@@ -4,29 +4,23 @@ import { useTranslation } from 'react-i18next';
 import type { Task } from '../../../api/tasks/task-queries';
 import { buildTaskDelete } from '../../../api/tasks/task-writes';
 import { ActionMenu } from '../../../components/sheets/ActionMenu';
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useWrites } from '../../../hooks/useWrites';
+import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { useToggleTask } from '../useToggleTask';
 
 export function TaskMenu({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { queueAction } = useWrites();
+  const deleteRecord = useDeleteRecord();
   const toggleTask = useToggleTask();
   const { canEdit, canDelete } = task.permissions;
   const isOpen = task.closedAt === null;
 
-  async function handleDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleDelete(): Promise<void> {
+    return deleteRecord(buildTaskDelete(task), {
       title: t('tasks.deleteTitle'),
       message: t('tasks.deleteMessage', { title: task.title }),
-      confirmLabel: t('common.delete'),
+      successMessage: t('tasks.toasts.deleted'),
     });
-    if (isConfirmed) {
-      navigation.goBack();
-      await queueAction(buildTaskDelete(task), t('tasks.toasts.deleted'));
-    }
   }
 
   return (

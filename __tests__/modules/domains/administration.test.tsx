@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { createTeamFormSchema } from '../../../src/modules/domains/team-form';
+import { createTeamFormSchema, getTeamChanges } from '../../../src/modules/domains/team-form';
 import { buildDomain, buildMember, buildPage } from '../../factories/accounts';
 import { respondWithError, withholdResponse } from '../../support/fake-api';
 import {
@@ -138,6 +138,12 @@ describe('teams', () => {
     await pressButton('Save');
 
     expect(api.getRequests('PATCH /domains/*/teams/field')[0].body).toEqual({ name: 'Installers' });
+  });
+
+  it('sends a changed list with its previous value', () => {
+    const changes = getTeamChanges({ ...TEAM, memberIds: ['jon'] }, { ...TEAM, memberIds: [] });
+
+    expect(changes).toEqual({ memberIds: [], previousMemberIds: ['jon'] });
   });
 
   it('explains why a team with restricted folders cannot be deleted', async () => {

@@ -56,6 +56,31 @@ describe('teams', () => {
     expect(response.body).toMatchObject({ name: 'Office', memberIds: [admin.userId] });
   });
 
+  it('replaces the members when previousMemberIds is absent', async () => {
+    const admin = await createMember({ role: 'admin' });
+    const member = await createMember({ domain: admin.domain });
+    const team = await createTeam({ domain: admin.domain, members: [admin] });
+
+    const response = await admin.client.patch(`/teams/${team.id}`, { memberIds: [member.userId] });
+
+    expect(response.body.memberIds).toEqual([member.userId]);
+  });
+
+  it('keeps a concurrent addition and removal of members', async () => {
+    const admin = await createMember({ role: 'admin' });
+    const member = await createMember({ domain: admin.domain });
+    const team = await createTeam({ domain: admin.domain, members: [admin] });
+    const teamPath = `/teams/${team.id}`;
+    const previousMemberIds = [admin.userId];
+
+    await Promise.all([
+      admin.client.patch(teamPath, { previousMemberIds, memberIds: [] }),
+      admin.client.patch(teamPath, { previousMemberIds, memberIds: [admin.userId, member.userId] }),
+    ]);
+
+    expect((await admin.client.get(teamPath)).body.memberIds).toEqual([member.userId]);
+  });
+
   it('deletes a team', async () => {
     const admin = await createMember({ role: 'admin' });
     const team = await createTeam({ domain: admin.domain });

@@ -2,7 +2,9 @@ import { t } from 'i18next';
 import { z } from 'zod';
 import type { Member, Team } from '../../api/directory';
 import { LIMITS } from '../../api/limits';
+import type { Schemas } from '../../api/request';
 import { createRequiredTextSchema } from '../../components/forms/text-schemas';
+import { getChangedFields } from '../../utils/changed-fields';
 
 export type TeamFormValues = Pick<Team, 'id' | 'name' | 'managerIds' | 'memberIds'>;
 export type TeamUserField = 'managerIds' | 'memberIds';
@@ -27,4 +29,17 @@ export function createTeamFormSchema(activeMembers: Member[]): z.ZodType<TeamFor
     managerIds: createUserIdsSchema(getCandidates(activeMembers, 'managerIds')),
     memberIds: createUserIdsSchema(getCandidates(activeMembers, 'memberIds')),
   });
+}
+
+/** A changed list is sent with its previous value, so that the server keeps other admins' edits. */
+export function getTeamChanges(
+  firstValues: TeamFormValues,
+  values: TeamFormValues,
+): Schemas['UpdateTeamInput'] {
+  const changes = getChangedFields(firstValues, values);
+  return {
+    ...changes,
+    previousManagerIds: changes.managerIds && firstValues.managerIds,
+    previousMemberIds: changes.memberIds && firstValues.memberIds,
+  };
 }

@@ -32,8 +32,19 @@ export const createTeamSchema = z
   })
   .meta({ id: 'CreateTeamInput' });
 
+const previousUserIdsSchema = userIdsSchema.meta({
+  description:
+    'The list before the edit. If given, only the additions and removals are applied, so that concurrent edits are kept.',
+});
+
 export const updateTeamSchema = z
-  .object({ name: titleSchema, managerIds: userIdsSchema, memberIds: userIdsSchema })
+  .object({
+    name: titleSchema,
+    managerIds: userIdsSchema,
+    memberIds: userIdsSchema,
+    previousManagerIds: previousUserIdsSchema,
+    previousMemberIds: previousUserIdsSchema,
+  })
   .partial()
   .meta({ id: 'UpdateTeamInput' });
 

@@ -1,8 +1,10 @@
+import { Transaction } from 'sequelize';
 import { executeStatement } from '../../database/connection.js';
 import { Team, type TeamRow } from '../../database/models/team.js';
 import type { CallerMembership } from '../../http/authentication.js';
 import { ApiError, assertAllowed, requireRecord } from '../../http/errors.js';
 import { findPage, OLDEST_FIRST, type Page, type PageQuery } from '../../http/pagination.js';
+import { LIMITS } from '../../limits.js';
 import { releaseTeamDocuments } from '../documents/document-shares.service.js';
 import { isAdmin, isManagerOrAdmin } from '../domains/domains.policy.js';
 import { requireActiveMembers } from '../members/active-members.js';
@@ -22,6 +24,32 @@ async function validateTeamUsers(
       `managerIds contains user ${invalidManager.userId}, whose role is ${invalidManager.role}`,
     );
   }
+}
+
+/** Applies the difference between `previousIds` and `editedIds` to `storedIds`. */
+function mergeUserIds(
+  storedIds: string[],
+  editedIds: string[] | undefined,
+  previousIds = storedIds,
+): string[] {
+  if (!editedIds) {
+    return storedIds;
+  }
+  const removedIds = previousIds.filter((userId) => !editedIds.includes(userId));
+  const addedIds = editedIds.filter((userId) => !previousIds.includes(userId));
+  const userIds = [...new Set([...storedIds, ...addedIds])].filter(
+    (userId) => !removedIds.includes(userId),
+  );
+  const limit = LIMITS.teamMemberCount;
+  if (userIds.length > limit) {
+    throw new ApiError(
+      422,
+      'limit_exceeded',
+      `The merged list has ${userIds.length} users; the limit is ${limit}`,
+      { limit },
+    );
+  }
+  return userIds;
 }
 
 export function listTeams(
@@ -52,7 +80,14 @@ export async function updateTeam(
   const team = await findTeam(membership, teamId);
   assertAllowed(isAdmin(membership), `update team ${teamId}`);
   await validateTeamUsers(membership.domainId, input);
-  return team.update(input);
+
+  // Lock the team after the memberships, in the same order as the end of a membership.
+  await team.reload({ lock: Transaction.LOCK.NO_KEY_UPDATE });
+  return team.update({
+    name: input.name ?? team.name,
+    managerIds: mergeUserIds(team.managerIds, input.managerIds, input.previousManagerIds),
+    memberIds: mergeUserIds(team.memberIds, input.memberIds, input.previousMemberIds),
+  });
 }
 
 export async function deleteTeam(membership: CallerMembership, teamId: string): Promise<void> {

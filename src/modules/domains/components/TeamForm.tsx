@@ -9,8 +9,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { useForm } from '../../../components/forms/useForm';
 import { useDirectory } from '../../../contexts/domain';
 import { showToast } from '../../../hooks/toast';
-import { getChangedFields } from '../../../utils/changed-fields';
-import { createTeamFormSchema, type TeamFormValues } from '../team-form';
+import { createTeamFormSchema, getTeamChanges, type TeamFormValues } from '../team-form';
 import { ConnectionNotice } from './ConnectionNotice';
 import { TeamUsersField } from './TeamUsersField';
 
@@ -22,7 +21,7 @@ export function TeamForm({ team }: { team: Team | undefined }): ReactElement {
 
   async function handleSubmit(values: TeamFormValues, firstValues: TeamFormValues): Promise<void> {
     if (team) {
-      await updateTeam(scope, team.id, getChangedFields(firstValues, values));
+      await updateTeam(scope, team.id, getTeamChanges(firstValues, values));
       showToast({ message: t('administration.teams.saved') });
     } else {
       await createTeam(scope, values);

@@ -3,7 +3,8 @@ import { createClaimFormSchema } from '../../../src/modules/claims/claim-form';
 import { buildClaim } from '../../factories/claims';
 
 function parseValues(changes) {
-  return createClaimFormSchema({ isDraft: false }).safeParse(buildClaim(changes));
+  const values = buildClaim(changes);
+  return createClaimFormSchema(values, { isDraft: false }).safeParse(values);
 }
 
 it.each([

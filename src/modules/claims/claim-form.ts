@@ -10,18 +10,20 @@ import { createRequiredTextSchema } from '../../components/forms/text-schemas';
 import { formatIsoDate, parseDate } from '../../i18n/format-dates';
 import { formatMoney, formatNumberInput } from '../../i18n/format-numbers';
 
-const MAX_AMOUNT = 100_000;
-
 /** `amount` is the typed text. */
 export type ClaimFormValues = Omit<ClaimFields, 'category'> & {
   category: Claim['category'] | null;
 };
 
-function createFieldsSchema(currency: string, isDraft: boolean): z.ZodType<ClaimFields> {
+/** The amount's rules depend on the currency, and only a draft may lack a receipt. */
+export function createClaimFormSchema(
+  { currency }: ClaimFormValues,
+  { isDraft }: { isDraft: boolean },
+): z.ZodType<ClaimFields> {
   return z.object({
     amount: createAmountSchema(currency).refine(
-      (amount) => Number(amount) <= MAX_AMOUNT,
-      t('claims.form.amountTooLarge', { limit: formatMoney(String(MAX_AMOUNT), currency) }),
+      (amount) => Number(amount) <= LIMITS.claimAmount,
+      t('claims.form.amountTooLarge', { limit: formatMoney(String(LIMITS.claimAmount), currency) }),
     ),
     currency: z.string(),
     receipts: z.array(z.custom<FileInfo>()).min(isDraft ? 0 : 1, t('errors.receipt_required')),
@@ -32,21 +34,6 @@ function createFieldsSchema(currency: string, isDraft: boolean): z.ZodType<Claim
     ),
     date: z.string(),
     bookingId: z.string().nullable(),
-  });
-}
-
-export function createClaimFormSchema({
-  isDraft,
-}: {
-  isDraft: boolean;
-}): z.ZodType<ClaimFields, ClaimFormValues> {
-  // The fields' schema is built from the values, because the amount's rules depend on the currency.
-  return z.custom<ClaimFormValues>().transform((values, context) => {
-    const result = createFieldsSchema(values.currency, isDraft).safeParse(values);
-    for (const { path, message } of result.error?.issues ?? []) {
-      context.addIssue({ code: 'custom', path, message });
-    }
-    return result.data ?? z.NEVER;
   });
 }
 

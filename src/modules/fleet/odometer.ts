@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 import { z } from 'zod';
+import { LIMITS } from '../../api/limits';
 import { createNumberSchema } from '../../components/forms/number-schemas';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { formatKilometres } from './fleet-appearance';
 
-const MAX_ODOMETER_KM = 9_999_999;
 const MAX_LIKELY_INCREASE_KM = 2000;
 
 export function createOdometerSchema(): z.ZodType<number, string> {
@@ -15,8 +15,8 @@ export function createOdometerSchema(): z.ZodType<number, string> {
   })
     .transform(Number)
     .refine(
-      (readingKm) => readingKm >= 0 && readingKm <= MAX_ODOMETER_KM,
-      t('fleet.odometer.outOfRange', { limit: formatKilometres(MAX_ODOMETER_KM) }),
+      (readingKm) => readingKm >= 0 && readingKm <= LIMITS.odometerKm,
+      t('fleet.odometer.outOfRange', { limit: formatKilometres(LIMITS.odometerKm) }),
     );
 }
 

@@ -7,7 +7,6 @@ import { LIMITS } from '../../api/limits';
 import { createRequiredTextSchema, createTextSchema } from '../../components/forms/text-schemas';
 import { createOdometerSchema } from './odometer';
 
-const MAX_PLATE_LENGTH = 20;
 const NON_SEPARATOR_PATTERN = /[^\s-]/;
 
 export type VehicleFormValues = Record<keyof VehicleInput, string>;
@@ -16,7 +15,7 @@ export function createVehicleFormSchema(): z.ZodType<VehicleInput, VehicleFormVa
   const plateMessage = t('fleet.vehicle.plateRequired');
   return z.object({
     id: z.string(),
-    plate: createTextSchema(MAX_PLATE_LENGTH).regex(NON_SEPARATOR_PATTERN, plateMessage),
+    plate: createTextSchema(LIMITS.plateLength).regex(NON_SEPARATOR_PATTERN, plateMessage),
     model: createRequiredTextSchema(LIMITS.titleLength, t('fleet.vehicle.modelRequired')),
     odometerKm: createOdometerSchema(),
   });

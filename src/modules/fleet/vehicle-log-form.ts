@@ -12,8 +12,8 @@ import { formatIsoDate } from '../../i18n/format-dates';
 import { formatNumber, formatNumberInput } from '../../i18n/format-numbers';
 import { createOdometerSchema } from './odometer';
 
-const AMOUNT_LIMIT = 100_000_000;
-const LITRES_LIMIT = 10_000;
+const AMOUNT_LIMIT = 10 ** LIMITS.amountIntegerDigits;
+const LITRES_LIMIT = 10 ** LIMITS.litreIntegerDigits;
 
 type TypedField = 'amount' | 'litres' | 'odometerKm' | 'note';
 export type LogFormValues = Omit<VehicleLogInput, TypedField> & Record<TypedField, string>;

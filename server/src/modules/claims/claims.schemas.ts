@@ -16,8 +16,6 @@ import {
 import { LIMITS } from '../../limits.js';
 import { fileInfoSchema } from '../files/files.schemas.js';
 
-const MAX_AMOUNT = 100_000;
-
 const categorySchema = z.enum(CLAIM_CATEGORIES);
 const statusSchema = z.enum(CLAIM_STATUSES);
 const filterSchema = z.enum(['mine', 'open', 'closed', 'review', 'payable', 'decided']).meta({
@@ -88,8 +86,8 @@ const editableFieldsSchema = z.object({
   date: dateSchema,
   category: categorySchema,
   amount: amountSchema.refine(
-    (amount) => Number(amount) > 0 && Number(amount) <= MAX_AMOUNT,
-    `Expected more than 0 and at most ${MAX_AMOUNT}`,
+    (amount) => Number(amount) > 0 && Number(amount) <= LIMITS.claimAmount,
+    `Expected more than 0 and at most ${LIMITS.claimAmount}`,
   ),
   currency: currencySchema,
   description: longTextSchema.min(1),

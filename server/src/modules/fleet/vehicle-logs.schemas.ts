@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { VEHICLE_LOG_TYPES } from '../../database/models/vehicle-log.js';
-import { amountSchema } from '../../http/money.js';
+import { amountSchema, createDecimalSchema } from '../../http/money.js';
 import {
   currencySchema,
   dateSchema,
@@ -8,6 +8,7 @@ import {
   instantSchema,
   longTextSchema,
 } from '../../http/schemas.js';
+import { LIMITS } from '../../limits.js';
 import { fileInfoSchema } from '../files/files.schemas.js';
 import { odometerSchema, vehicleParamsSchema } from './vehicles.schemas.js';
 
@@ -17,10 +18,10 @@ function isNonZero(decimalText: string): boolean {
   return Number(decimalText) !== 0;
 }
 
-const litresSchema = z
-  .string()
-  .regex(/^\d{1,4}(\.\d{1,2})?$/, 'Expected a decimal string below 10000 with at most two decimals')
-  .refine(isNonZero, NON_ZERO_MESSAGE);
+const litresSchema = createDecimalSchema(LIMITS.litreIntegerDigits).refine(
+  isNonZero,
+  NON_ZERO_MESSAGE,
+);
 
 export const vehicleLogParamsSchema = vehicleParamsSchema.extend({ logId: idSchema });
 

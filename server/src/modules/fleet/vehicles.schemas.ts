@@ -8,12 +8,10 @@ import {
   searchTextSchema,
   titleSchema,
 } from '../../http/schemas.js';
+import { LIMITS } from '../../limits.js';
 
-const MAX_PLATE_LENGTH = 20;
-const MAX_ODOMETER_KM = 9_999_999;
-
-export const odometerSchema = z.int().min(0).max(MAX_ODOMETER_KM);
-export const plateSchema = createTextSchema(MAX_PLATE_LENGTH).refine(
+export const odometerSchema = z.int().min(0).max(LIMITS.odometerKm);
+export const plateSchema = createTextSchema(LIMITS.plateLength).refine(
   (plate) => /[\p{L}\p{N}]/u.test(plate),
   'Expected at least one letter or digit',
 );

@@ -40,7 +40,7 @@ export function ClaimForm({ initialValues, claim, onSaved }: ClaimFormProps): Re
       return submitForm(buildClaimCreate(scope, { ...fields, id, isSubmitted: !isDraft }), message);
     }
     const changes = getChangedFields(
-      createClaimFormSchema({ isDraft: true }).parse(firstValues),
+      createClaimFormSchema(firstValues, { isDraft: true }).parse(firstValues),
       fields,
     );
     if (!isDraft) {
@@ -52,7 +52,7 @@ export function ClaimForm({ initialValues, claim, onSaved }: ClaimFormProps): Re
 
   const form = useForm({
     initialValues,
-    schema: createClaimFormSchema({ isDraft }),
+    schema: (values) => createClaimFormSchema(values, { isDraft }),
     onSubmit: handleSubmit,
   });
 

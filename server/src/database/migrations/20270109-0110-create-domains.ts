@@ -17,6 +17,7 @@ export const createDomains = defineSqlMigration({
       role TEXT NOT NULL CHECK (role IN ('member', 'manager', 'admin')),
       active BOOLEAN NOT NULL DEFAULT true,
       is_removed BOOLEAN NOT NULL DEFAULT false,
+      has_left BOOLEAN NOT NULL DEFAULT false,
       joined_at TIMESTAMPTZ(3) NOT NULL,
       PRIMARY KEY (domain_id, user_id),
       CHECK (NOT (active AND is_removed))

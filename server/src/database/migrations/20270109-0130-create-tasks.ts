@@ -10,10 +10,12 @@ export const createTasks = defineSqlMigration({
       description TEXT,
       assignee_id UUID,
       creator_id UUID NOT NULL,
+      ticket_id UUID REFERENCES tickets,
       due_at TIMESTAMPTZ(3),
       priority TEXT NOT NULL CHECK (priority IN ('low', 'normal', 'high', 'urgent')),
       status TEXT NOT NULL CHECK (status IN ('todo', 'in_progress', 'done', 'cancelled')),
       checklist JSONB NOT NULL DEFAULT '[]',
+      attachments JSONB NOT NULL DEFAULT '[]',
       comment_count INTEGER NOT NULL DEFAULT 0,
       completed_at TIMESTAMPTZ(3),
       closed_at TIMESTAMPTZ(3),
@@ -31,6 +33,7 @@ export const createTasks = defineSqlMigration({
       WHERE closed_at IS NULL;
     CREATE INDEX tasks_closed ON tasks (domain_id, closed_at, id) WHERE closed_at IS NOT NULL;
     CREATE INDEX tasks_created ON tasks (domain_id, created_at, id);
+    CREATE INDEX tasks_by_ticket ON tasks (ticket_id) WHERE ticket_id IS NOT NULL;
     CREATE INDEX tasks_search ON tasks USING gin (search_text gin_trgm_ops);
 
     CREATE TABLE comments (
@@ -41,6 +44,8 @@ export const createTasks = defineSqlMigration({
       author_id UUID NOT NULL,
       body TEXT NOT NULL,
       internal BOOLEAN NOT NULL DEFAULT false,
+      is_from_customer BOOLEAN NOT NULL DEFAULT false,
+      activity JSONB,
       created_at TIMESTAMPTZ(3) NOT NULL,
       FOREIGN KEY (domain_id, author_id) REFERENCES memberships
     );

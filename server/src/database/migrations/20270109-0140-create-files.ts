@@ -21,8 +21,6 @@ export const createFiles = defineSqlMigration({
       record_id UUID NOT NULL,
       PRIMARY KEY (storage_key, record_type, record_id)
     );
-    CREATE INDEX file_references_record ON file_references (record_id);
-
-    ALTER TABLE tasks ADD COLUMN attachments JSONB NOT NULL DEFAULT '[]';`,
-  down: 'ALTER TABLE tasks DROP COLUMN attachments; DROP TABLE file_references, files',
+    CREATE INDEX file_references_record ON file_references (record_id);`,
+  down: 'DROP TABLE file_references, files',
 });

@@ -16,6 +16,7 @@ export const createNotifications = defineSqlMigration({
       FOREIGN KEY (domain_id, user_id) REFERENCES memberships
     );
     CREATE INDEX notifications_recipient ON notifications (user_id, domain_id, created_at, id);
-    CREATE INDEX notifications_unread ON notifications (user_id, domain_id) WHERE read_at IS NULL;`,
+    CREATE INDEX notifications_unread ON notifications (user_id, domain_id) WHERE read_at IS NULL;
+    CREATE INDEX notifications_unread_by_record ON notifications (record_id) WHERE read_at IS NULL;`,
   down: 'DROP TABLE notifications',
 });

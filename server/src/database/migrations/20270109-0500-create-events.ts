@@ -19,6 +19,7 @@ export const createEvents = defineSqlMigration({
       location TEXT,
       reminder_min INTEGER CHECK (reminder_min >= 0),
       creator_id UUID NOT NULL,
+      ticket_id UUID REFERENCES tickets,
       created_at TIMESTAMPTZ(3) NOT NULL,
       updated_at TIMESTAMPTZ(3) NOT NULL,
       search_text TEXT GENERATED ALWAYS AS (normalize_search_text(title || ' ' || COALESCE(location, ''))) STORED,
@@ -30,6 +31,7 @@ export const createEvents = defineSqlMigration({
     CREATE INDEX events_period ON events USING gist (tstzrange(start_at, end_at), domain_id);
     CREATE INDEX events_start ON events (domain_id, start_at, id);
     CREATE INDEX events_team ON events (team_id);
+    CREATE INDEX events_by_ticket ON events (ticket_id) WHERE ticket_id IS NOT NULL;
     CREATE INDEX events_search ON events USING gin (search_text gin_trgm_ops);
 
     CREATE TABLE event_attendees (

@@ -1,7 +1,7 @@
 import { defineSqlMigration } from './sql-migration.js';
 
 export const createTickets = defineSqlMigration({
-  name: '20270109-0400-create-tickets',
+  name: '20270109-0125-create-tickets',
   up: `
     CREATE TABLE ticket_counters (
       domain_id UUID PRIMARY KEY REFERENCES domains,
@@ -39,13 +39,6 @@ export const createTickets = defineSqlMigration({
     CREATE INDEX tickets_resolved ON tickets (domain_id, status_changed_at, id)
       WHERE status IN ('resolved', 'closed');
     CREATE INDEX tickets_created ON tickets (domain_id, created_at, id);
-    CREATE INDEX tickets_search ON tickets USING gin (search_text gin_trgm_ops);
-
-    ALTER TABLE comments
-      ADD COLUMN is_from_customer BOOLEAN NOT NULL DEFAULT false,
-      ADD COLUMN activity JSONB;`,
-  down: `
-    DELETE FROM comments WHERE parent_type = 'ticket';
-    ALTER TABLE comments DROP COLUMN activity, DROP COLUMN is_from_customer;
-    DROP TABLE tickets, ticket_counters;`,
+    CREATE INDEX tickets_search ON tickets USING gin (search_text gin_trgm_ops);`,
+  down: 'DROP TABLE tickets, ticket_counters',
 });

@@ -3,6 +3,7 @@ import { ConnectionError, DatabaseError, UniqueConstraintError } from 'sequelize
 
 // SQLSTATE classes 08 (connection exception) and 57P (server shutdown or start-up).
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|57P)/;
+const DEADLOCK_SQLSTATE = '40P01';
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof DatabaseError)) {
@@ -21,4 +22,12 @@ export function getViolatedConstraint(error: unknown): string | undefined {
   return isQueryError && error.parent instanceof pg.DatabaseError
     ? error.parent.constraint
     : undefined;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return (
+    error instanceof DatabaseError &&
+    error.parent instanceof pg.DatabaseError &&
+    error.parent.code === DEADLOCK_SQLSTATE
+  );
 }

@@ -84,6 +84,11 @@ export function createValidationError(fields: FieldError[]): ApiError {
   return new ApiError(422, 'validation_failed', message, { fields });
 }
 
+/** The error for an action that the record's status does not allow. */
+export function createTransitionError(message: string): ApiError {
+  return new ApiError(422, 'invalid_transition', message);
+}
+
 /** Returns `record`, or throws 404 when the query for `description` found no row. */
 export function requireRecord<Row>(record: Row | null | undefined, description: string): Row {
   if (record === null || record === undefined) {
@@ -105,5 +110,16 @@ export function assertWithinLimit(collectionName: string, count: number, limit: 
     throw new ApiError(422, 'limit_exceeded', `${collectionName} is limited to ${limit} entries`, {
       limit,
     });
+  }
+}
+
+/** Throws 422 unless `end` is later than `start`. */
+export function assertTimeRange(start: Date, end: Date): void {
+  if (end <= start) {
+    throw new ApiError(
+      422,
+      'invalid_time_range',
+      `The end (${end.toISOString()}) is not later than the start (${start.toISOString()})`,
+    );
   }
 }

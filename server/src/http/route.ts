@@ -2,6 +2,7 @@ import type { Request, Response } from 'express';
 import { z } from 'zod';
 import type { ZodOpenApiOperationObject } from 'zod-openapi';
 import { runInTransaction } from '../database/connection.js';
+import { retryOnDeadlock } from '../database/deadlock-retry.js';
 import type { Services } from '../services.js';
 import type { CallerSession } from './access-token.js';
 import { authenticateMember, authenticateUser, type CallerMembership } from './authentication.js';
@@ -104,7 +105,9 @@ async function respondAsUser(
   const createResponseBody = async (): Promise<string | null> =>
     serializeResult(definition, await callHandler());
   const responseBody = isIdempotentWrite(definition)
-    ? await runInTransaction(() => runIdempotently(request, userId, createResponseBody))
+    ? await retryOnDeadlock(() =>
+        runInTransaction(() => runIdempotently(request, userId, createResponseBody)),
+      )
     : await createResponseBody();
   sendResponse(response, definition.status, responseBody);
 }

@@ -36,7 +36,7 @@ describe('starting a trip', () => {
 
     const response = await startTrip(driver, await createBooking({ driver, status }));
 
-    expect([response.status, response.body.code]).toEqual([409, 'invalid_transition']);
+    expect([response.status, response.body.code]).toEqual([422, 'invalid_transition']);
   });
 
   it('refuses a vehicle in maintenance', async () => {

@@ -185,11 +185,11 @@ describe('POST /processes/{id}/reassign', () => {
 
 describe.each(['approved', 'rejected', 'cancelled'])('a process that is %s', (status) => {
   it.each([
-    ['approve', 'stale_decision'],
-    ['reject', 'stale_decision'],
-    ['cancel', 'invalid_transition'],
-    ['reassign', 'invalid_transition'],
-  ])('refuses %s with 409 %s', async (action, expectedCode) => {
+    ['approve', 409, 'stale_decision'],
+    ['reject', 409, 'stale_decision'],
+    ['cancel', 422, 'invalid_transition'],
+    ['reassign', 422, 'invalid_transition'],
+  ])('refuses %s with %i %s', async (action, expectedStatus, expectedCode) => {
     const admin = await createMember({ role: 'admin' });
     const { path } = await createEndedProcess({ starter: admin, admin, status });
 
@@ -199,7 +199,7 @@ describe.each(['approved', 'rejected', 'cancelled'])('a process that is %s', (st
       approverId: admin.userId,
     });
 
-    expect(response.status).toBe(409);
+    expect(response.status).toBe(expectedStatus);
     expect(response.body.code).toBe(expectedCode);
   });
 });

@@ -138,7 +138,7 @@ describe('task status', () => {
     ['done', 'todo', 200],
     ['done', 'cancelled', 200],
     ['cancelled', 'todo', 200],
-    ['cancelled', 'done', 409],
+    ['cancelled', 'done', 422],
   ])('from %s to %s returns %i', async (initialStatus, status, expectedStatus) => {
     const member = await createMember();
     const task = await createTask({ creator: member, status: initialStatus });

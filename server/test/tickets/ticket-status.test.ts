@@ -40,19 +40,19 @@ describe('changing the status', () => {
   });
 
   it.each([
-    ['open', 'new', 'invalid_transition'],
-    ['waiting', 'new', 'invalid_transition'],
-    ['resolved', 'new', 'invalid_transition'],
-    ['closed', 'new', 'ticket_closed'],
-    ['closed', 'open', 'ticket_closed'],
-    ['closed', 'waiting', 'ticket_closed'],
-    ['closed', 'resolved', 'ticket_closed'],
-  ])('refuses %s to %s with 409 %s', async (initialStatus, status, expectedCode) => {
+    ['open', 'new', 422, 'invalid_transition'],
+    ['waiting', 'new', 422, 'invalid_transition'],
+    ['resolved', 'new', 422, 'invalid_transition'],
+    ['closed', 'new', 409, 'ticket_closed'],
+    ['closed', 'open', 409, 'ticket_closed'],
+    ['closed', 'waiting', 409, 'ticket_closed'],
+    ['closed', 'resolved', 409, 'ticket_closed'],
+  ])('refuses %s to %s with %i %s', async (initialStatus, status, expectedStatus, expectedCode) => {
     const { client, path } = await arrangeTicket(initialStatus);
 
     const response = await client.patch(path, { status });
 
-    expect(response.status).toBe(409);
+    expect(response.status).toBe(expectedStatus);
     expect(response.body.code).toBe(expectedCode);
   });
 

@@ -3,7 +3,12 @@ import { Booking } from '../../database/models/booking.js';
 import { Claim, type ClaimStatus } from '../../database/models/claim.js';
 import type { FileInfo } from '../../database/models/stored-file.js';
 import type { CallerMembership } from '../../http/authentication.js';
-import { ApiError, assertAllowed, requireRecord } from '../../http/errors.js';
+import {
+  ApiError,
+  assertAllowed,
+  createTransitionError,
+  requireRecord,
+} from '../../http/errors.js';
 import { assertCurrencyPrecision } from '../../http/money.js';
 import { detachFiles, replaceReceipts } from '../files/file-references.js';
 import { notifyReviewers } from './claim-notifications.js';
@@ -28,9 +33,7 @@ export function findClaimForUpdate(membership: CallerMembership, claimId: string
 
 export function assertClaimStatus(claim: Claim, expectedStatus: ClaimStatus): void {
   if (claim.status !== expectedStatus) {
-    throw new ApiError(
-      422,
-      'invalid_transition',
+    throw createTransitionError(
       `Claim ${claim.id} has the status ${claim.status}; expected ${expectedStatus}`,
     );
   }

@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { ApiError, createValidationError } from '../../http/errors.js';
+import { ApiError, assertTimeRange, createValidationError } from '../../http/errors.js';
 
 const MAX_ZONE_OFFSET_MS = 14 * millisecondsInHour;
 // An instant doesn't name its zone. This shift gives the right date from UTC-10 to UTC+13.
@@ -14,16 +14,6 @@ interface EventTimes {
 }
 
 export const EVENT_TIME_FIELDS = ['startAt', 'endAt', 'allDay', 'startDate', 'endDate'] as const;
-
-export function assertTimeRange(start: Date, end: Date): void {
-  if (end <= start) {
-    throw new ApiError(
-      422,
-      'invalid_time_range',
-      `The end (${end.toISOString()}) is not later than the start (${start.toISOString()})`,
-    );
-  }
-}
 
 function deriveDate(midnightMs: number): string {
   return new Date(midnightMs + DATE_DERIVATION_SHIFT_MS).toISOString().slice(0, 10);

@@ -3,7 +3,7 @@ import { escapeValue } from '../../database/connection.js';
 import { CalendarEvent, type EventRow } from '../../database/models/calendar-event.js';
 import { EventAttendee, type AttendeeRow } from '../../database/models/event-attendee.js';
 import type { CallerMembership } from '../../http/authentication.js';
-import { ApiError, assertAllowed, requireRecord } from '../../http/errors.js';
+import { ApiError, assertAllowed, assertTimeRange, requireRecord } from '../../http/errors.js';
 import { findPage, mapPage, type Page, type PageOrder } from '../../http/pagination.js';
 import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { requireTeam } from '../teams/require-team.js';
@@ -16,12 +16,7 @@ import {
   replaceAttendees,
   resetResponses,
 } from './event-attendees.service.js';
-import {
-  assertTimeRange,
-  EVENT_TIME_FIELDS,
-  mergeEventTimes,
-  resolveEventTimes,
-} from './event-times.js';
+import { EVENT_TIME_FIELDS, mergeEventTimes, resolveEventTimes } from './event-times.js';
 import { buildEventScope, canManageEvent } from './events.policy.js';
 import type {
   CreateEventInput,

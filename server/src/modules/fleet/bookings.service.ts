@@ -2,7 +2,12 @@ import { Op, Transaction, type FindOptions, type WhereOptions } from 'sequelize'
 import { Booking, type BookingRow, type BookingStatus } from '../../database/models/booking.js';
 import { Vehicle } from '../../database/models/vehicle.js';
 import type { CallerMembership } from '../../http/authentication.js';
-import { ApiError, assertAllowed, requireRecord } from '../../http/errors.js';
+import {
+  ApiError,
+  assertAllowed,
+  createTransitionError,
+  requireRecord,
+} from '../../http/errors.js';
 import { findPage, mapPage, type Page, type PageOrder } from '../../http/pagination.js';
 import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { requireActiveMembers } from '../members/active-members.js';
@@ -70,9 +75,7 @@ export async function findBookingForUpdate(
 
 export function assertBookingStatus(booking: Booking, expectedStatuses: BookingStatus[]): void {
   if (!expectedStatuses.includes(booking.status)) {
-    throw new ApiError(
-      409,
-      'invalid_transition',
+    throw createTransitionError(
       `Booking ${booking.id} is ${booking.status}; expected ${expectedStatuses.join(' or ')}`,
     );
   }

@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
 import { Booking, type BookingRow } from '../../database/models/booking.js';
 import type { VehicleRow } from '../../database/models/vehicle.js';
-import { ApiError } from '../../http/errors.js';
+import { ApiError, assertTimeRange } from '../../http/errors.js';
 import { getUser } from '../users/users.service.js';
 import type { VehicleResponse } from './vehicles.schemas.js';
 
@@ -56,13 +56,7 @@ export async function assertTimeRangeAvailable({
   startAt,
   endAt,
 }: BookingRow): Promise<void> {
-  if (endAt <= startAt) {
-    throw new ApiError(
-      422,
-      'invalid_time_range',
-      `endAt (${endAt.toISOString()}) is not later than startAt (${startAt.toISOString()})`,
-    );
-  }
+  assertTimeRange(startAt, endAt);
   const conflict = await Booking.findOne({
     where: {
       id: { [Op.ne]: id },

@@ -8,7 +8,12 @@ import { isAdmin } from '../domains/domains.policy.js';
 import { getUser } from '../users/users.service.js';
 import { requireActiveMembers } from './active-members.js';
 import type { ListMembersQuery, MemberResponse } from './members.schemas.js';
-import { changeRole, endMembership, findMembershipForUpdate } from './memberships.service.js';
+import {
+  changeRole,
+  endMembership,
+  findMembershipForUpdate,
+  lockDomainMemberships,
+} from './memberships.service.js';
 
 const JOIN_ORDER: PageOrder = {
   direction: 'ASC',
@@ -26,12 +31,20 @@ function serializeMember(member: MembershipRow, user: User): MemberResponse {
   };
 }
 
+async function findMember(domainId: string, userId: string): Promise<MembershipRow> {
+  return requireRecord(
+    await Membership.findOne({ where: { domainId, userId }, raw: true }),
+    `Member ${userId}`,
+  );
+}
+
 async function findManagedMember(
   membership: CallerMembership,
   userId: string,
 ): Promise<Membership> {
   // The caller is read again under the lock, because another admin may be demoting or removing them.
-  const caller = await findMembershipForUpdate(membership.domainId, membership.userId);
+  await lockDomainMemberships(membership.domainId);
+  const caller = await findMember(membership.domainId, membership.userId);
   assertAllowed(caller.active && isAdmin(caller), `manage member ${userId}`);
   return findMembershipForUpdate(membership.domainId, userId);
 }
@@ -56,10 +69,7 @@ export async function getMember(
   { domainId }: CallerMembership,
   userId: string,
 ): Promise<MemberResponse> {
-  const member = requireRecord(
-    await Membership.findOne({ where: { domainId, userId }, raw: true }),
-    `Member ${userId}`,
-  );
+  const member = await findMember(domainId, userId);
   return serializeMember(member, await getUser(userId));
 }
 

@@ -1,6 +1,6 @@
 import type { ProcessInstance } from '../../database/models/process-instance.js';
 import type { CallerMembership } from '../../http/authentication.js';
-import { ApiError, assertAllowed } from '../../http/errors.js';
+import { ApiError, assertAllowed, createTransitionError } from '../../http/errors.js';
 import { requireActiveMembers } from '../members/active-members.js';
 import { applyTransition } from './process-transitions.js';
 import { canCancelProcess, canReassignStep } from './processes.policy.js';
@@ -15,7 +15,7 @@ import { findApproverIds, findDecidableIds } from './step-approvers.js';
 
 function assertRunning({ id, status }: ProcessInstance): void {
   if (status !== 'running') {
-    throw new ApiError(409, 'invalid_transition', `Process ${id} is ${status}, not running`);
+    throw createTransitionError(`Process ${id} is ${status}, not running`);
   }
 }
 

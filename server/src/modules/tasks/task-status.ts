@@ -1,6 +1,6 @@
 import { Op, type WhereOptions } from 'sequelize';
 import type { TaskRow, TaskStatus } from '../../database/models/task.js';
-import { ApiError } from '../../http/errors.js';
+import { createTransitionError } from '../../http/errors.js';
 
 type StatusFields = Pick<TaskRow, 'status' | 'completedAt' | 'closedAt'>;
 
@@ -15,11 +15,7 @@ export function buildStatusFields(status: TaskStatus, occurredAt: Date): StatusF
 /** Every transition is allowed except one: a cancelled task is reopened before it is completed. */
 export function assertStatusTransition(task: TaskRow, status: TaskStatus): void {
   if (task.status === 'cancelled' && status === 'done') {
-    throw new ApiError(
-      409,
-      'invalid_transition',
-      `Task ${task.id} cannot change from cancelled to done`,
-    );
+    throw createTransitionError(`Task ${task.id} cannot change from cancelled to done`);
   }
 }
 

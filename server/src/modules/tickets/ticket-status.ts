@@ -1,5 +1,5 @@
 import type { TicketRow, TicketStatus } from '../../database/models/ticket.js';
-import { ApiError } from '../../http/errors.js';
+import { ApiError, createTransitionError } from '../../http/errors.js';
 import type { CreateTicketCommentInput } from './tickets.schemas.js';
 
 export function buildStatusFields(
@@ -21,11 +21,7 @@ export function assertNotClosed(ticket: TicketRow): void {
 /** A ticket that is not closed can take any status except `new`. */
 export function assertStatusTransition(ticket: TicketRow, status: TicketStatus): void {
   if (status === 'new') {
-    throw new ApiError(
-      409,
-      'invalid_transition',
-      `Ticket ${ticket.id} cannot change from ${ticket.status} to new`,
-    );
+    throw createTransitionError(`Ticket ${ticket.id} cannot change from ${ticket.status} to new`);
   }
 }
 

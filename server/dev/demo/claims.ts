@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { lightFormat } from 'date-fns/lightFormat';
 import { Booking } from '../../src/database/models/booking.js';
 import {
   Claim,
@@ -10,7 +9,7 @@ import {
 import type { FileInfo } from '../../src/database/models/stored-file.js';
 import { renderPdf, renderReceiptPhoto } from '../render-files.js';
 import type { DemoCompany, PersonKey } from './company.js';
-import { getRelativeInstant } from './dates.js';
+import { formatRelativeDate, getRelativeInstant } from './dates.js';
 import { seedFile } from './files.js';
 
 interface DemoClaim {
@@ -248,7 +247,7 @@ export async function seedClaims(company: DemoCompany): Promise<void> {
         currency,
         description,
         reviewNote,
-        date: lightFormat(getRelativeInstant(demoClaim.dayOffset, '12:00'), 'yyyy-MM-dd'),
+        date: formatRelativeDate(demoClaim.dayOffset),
         receipts: await seedReceipts(company, id, demoClaim),
         bookingId: demoClaim.isLinkedToTrip ? await findLatestTripId(domainId, userId) : null,
       },

@@ -20,13 +20,14 @@ interface DemoEvent extends Partial<Record<AttendeeResponse, PersonKey[]>> {
   reminderMin?: number;
 }
 
-const STAND_UP_DAY_OFFSETS = [-21, -14, -7, 0, 7, 14, 21, 28, 35];
+const STAND_UP_DAY_OFFSETS = [-15, -10, -5, 0, 5, 10, 15, 20, 25];
 
 /** An `endTime` before `startTime` is on the next day. */
 function buildTimes(dayOffset: number, startTime: string, endTime: string): DemoTimes {
+  const endAt = getRelativeInstant(dayOffset, endTime);
   return {
     startAt: getRelativeInstant(dayOffset, startTime),
-    endAt: getRelativeInstant(endTime < startTime ? dayOffset + 1 : dayOffset, endTime),
+    endAt: endTime < startTime ? addDays(endAt, 1) : endAt,
   };
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FileInfo } from '../../src/database/models/stored-file.js';
 import { attachFile, type FileOwner } from '../../src/modules/files/file-references.js';
@@ -19,7 +19,6 @@ export async function seedFile(
   { name, content, uploader }: DemoFile,
 ): Promise<FileInfo> {
   const path = join(fileStorage.uploadDirectory, randomUUID());
-  await mkdir(fileStorage.uploadDirectory, { recursive: true });
   await writeFile(path, content);
   const { storageKey } = await storeFile(fileStorage, userIds[uploader], {
     domainId,

@@ -1,13 +1,12 @@
-import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
-import { lightFormat } from 'date-fns/lightFormat';
+import { minutesInHour } from 'date-fns/constants';
 import { startOfHour } from 'date-fns/startOfHour';
 import { Booking } from '../../src/database/models/booking.js';
 import { VehicleLog } from '../../src/database/models/vehicle-log.js';
 import { Vehicle } from '../../src/database/models/vehicle.js';
 import { renderReceiptPhoto } from '../render-files.js';
 import type { DemoCompany, PersonKey } from './company.js';
-import { getRelativeInstant } from './dates.js';
+import { formatRelativeDate, getRelativeInstant, getWorkingInstant } from './dates.js';
 import { seedFile } from './files.js';
 
 /** A log with `litres` is a fuel log, and any other is a maintenance log. */
@@ -27,7 +26,7 @@ interface DemoVehicle {
   isInMaintenance?: boolean;
   isArchived?: boolean;
   activeDriver?: PersonKey;
-  /** Hours from the start of the current hour. */
+  /** Working hours from the start of the current hour. */
   imminentReservation?: [driver: PersonKey, startHourOffset: number, endHourOffset: number];
   reservations?: [driver: PersonKey, dayOffset: number, startTime: string, endTime: string][];
   /** Newest first. */
@@ -120,12 +119,15 @@ const NORFIELD_VEHICLES: DemoVehicle[] = [
   },
 ];
 
+function getWorkingHourStart(hourOffset: number): Date {
+  return startOfHour(getWorkingInstant(hourOffset * minutesInHour));
+}
+
 async function seedOpenBookings(
   { userIds }: DemoCompany,
   vehicle: Vehicle,
   { activeDriver, imminentReservation, reservations = [] }: DemoVehicle,
 ): Promise<void> {
-  const currentHour = startOfHour(new Date());
   const createReservation = (driver: PersonKey, startAt: Date, endAt: Date): Promise<Booking> =>
     Booking.create({
       domainId: vehicle.domainId,
@@ -139,8 +141,8 @@ async function seedOpenBookings(
   if (activeDriver) {
     const trip = await createReservation(
       activeDriver,
-      addHours(currentHour, -1),
-      addHours(currentHour, 2),
+      getWorkingHourStart(-1),
+      getWorkingHourStart(2),
     );
     await trip.update({
       status: 'active',
@@ -152,8 +154,8 @@ async function seedOpenBookings(
     const [driver, startHourOffset, endHourOffset] = imminentReservation;
     await createReservation(
       driver,
-      addHours(currentHour, startHourOffset),
-      addHours(currentHour, endHourOffset),
+      getWorkingHourStart(startHourOffset),
+      getWorkingHourStart(endHourOffset),
     );
   }
   for (const [driver, dayOffset, startTime, endTime] of reservations) {
@@ -203,7 +205,7 @@ async function seedLogs(
       vehicleId: vehicle.id,
       authorId: company.userIds[author],
       type: fields.litres ? 'fuel' : 'maintenance',
-      date: lightFormat(getRelativeInstant(dayOffset, '12:00'), 'yyyy-MM-dd'),
+      date: formatRelativeDate(dayOffset),
       currency: 'EUR',
     });
     if (index === 0) {

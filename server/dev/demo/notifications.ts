@@ -1,19 +1,17 @@
-import { subMinutes } from 'date-fns/subMinutes';
 import { selectRows } from '../../src/database/connection.js';
 import { Notification, type NotificationType } from '../../src/database/models/notification.js';
 import { requireRecord } from '../../src/http/errors.js';
 import { TYPE_DEFINITIONS } from '../../src/modules/notifications/notification-types.js';
 import type { RecordType } from '../../src/modules/notifications/notifications.schemas.js';
 import type { DemoCompany, PersonKey } from './company.js';
-
-const UNREAD_AGE_MINUTES = 300;
+import { getRelativeInstant, getWorkingInstant } from './dates.js';
 
 type DemoNotification = [
   recipient: PersonKey,
   actor: PersonKey,
   type: NotificationType,
   title: string,
-  ageMinutes: number,
+  createdAt: Date,
 ];
 
 const RECORD_SOURCES: Record<RecordType, string> = {
@@ -27,41 +25,56 @@ const RECORD_SOURCES: Record<RecordType, string> = {
 };
 
 const NORFIELD_NOTIFICATIONS: DemoNotification[] = [
-  ['maya', 'priya', 'task_commented', 'Inspect boiler at Harbour House', 60],
-  ['maya', 'anna', 'event_invited', 'Supplier review', 95],
-  ['maya', 'jon', 'ticket_assigned', 'Quote for oven extraction', 174],
-  ['maya', 'jon', 'claim_submitted', 'Diesel, fuel card declined', 1442],
-  ['maya', 'tomas', 'process_waiting', 'Leave request', 1519],
-  ['maya', 'sofia', 'document_shared', 'Price list.pdf', 2903],
-  ['maya', 'anna', 'task_assigned', 'Renew van insurance', 4361],
-  ['jon', 'maya', 'event_invited', 'Survey at Pine Bakery', 42],
-  ['jon', 'priya', 'task_commented', 'Inspect boiler at Harbour House', 60],
-  ['jon', 'sofia', 'ticket_assigned', 'Thermostat keeps resetting', 1614],
-  ['jon', 'maya', 'claim_approved', 'Copper fittings for Pine Bakery', 7226],
-  ['jon', 'maya', 'claim_rejected', 'Dinner after the night call-out', 11_547],
-  ['anna', 'priya', 'event_invited', 'Budget sign-off', 128],
-  ['anna', 'priya', 'process_waiting', 'Business trip', 1471],
-  ['anna', 'liam', 'ticket_assigned', 'Invoice 2291 has the old address', 2873],
+  ['maya', 'priya', 'task_commented', 'Inspect boiler at Harbour House', getWorkingInstant(-60)],
+  ['maya', 'anna', 'event_invited', 'Supplier review', getWorkingInstant(-95)],
+  ['maya', 'jon', 'ticket_assigned', 'Quote for oven extraction', getWorkingInstant(-174)],
+  ['jon', 'maya', 'event_invited', 'Survey at Pine Bakery', getWorkingInstant(-42)],
+  ['jon', 'priya', 'task_commented', 'Inspect boiler at Harbour House', getWorkingInstant(-60)],
+  ['anna', 'priya', 'event_invited', 'Budget sign-off', getWorkingInstant(-128)],
+];
+
+const READ_NORFIELD_NOTIFICATIONS: DemoNotification[] = [
+  ['maya', 'jon', 'claim_submitted', 'Diesel, fuel card declined', getRelativeInstant(-1, '17:10')],
+  ['maya', 'tomas', 'process_waiting', 'Leave request', getRelativeInstant(-1, '14:20')],
+  ['maya', 'sofia', 'document_shared', 'Price list.pdf', getRelativeInstant(-2, '11:35')],
+  ['maya', 'anna', 'task_assigned', 'Renew van insurance', getRelativeInstant(-3, '09:00')],
+  ['jon', 'sofia', 'ticket_assigned', 'Thermostat keeps resetting', getWorkingInstant(-668)],
+  [
+    'jon',
+    'maya',
+    'claim_approved',
+    'Copper fittings for Pine Bakery',
+    getRelativeInstant(-5, '09:20'),
+  ],
+  [
+    'jon',
+    'maya',
+    'claim_rejected',
+    'Dinner after the night call-out',
+    getRelativeInstant(-8, '09:20'),
+  ],
+  ['anna', 'priya', 'process_waiting', 'Business trip', getRelativeInstant(-1, '09:14')],
+  ['anna', 'liam', 'ticket_assigned', 'Invoice 2291 has the old address', getWorkingInstant(-800)],
 ];
 
 const BRIGHTWELL_NOTIFICATIONS: DemoNotification[] = [
-  ['maya', 'omar', 'event_changed', 'Route planning', 33],
-  ['maya', 'omar', 'task_assigned', 'Check warehouse heating controls', 141],
-  ['maya', 'omar', 'event_invited', 'Route planning', 266],
-  ['anna', 'omar', 'task_assigned', 'Review the maintenance contract', 137],
+  ['maya', 'omar', 'event_changed', 'Route planning', getWorkingInstant(-33)],
+  ['maya', 'omar', 'task_assigned', 'Check warehouse heating controls', getWorkingInstant(-141)],
+  ['maya', 'omar', 'event_invited', 'Route planning', getWorkingInstant(-266)],
+  ['anna', 'omar', 'task_assigned', 'Review the maintenance contract', getWorkingInstant(-137)],
 ];
 
 async function seedNotification(
   { userIds }: DemoCompany,
   domainId: string,
-  [recipient, actor, type, title, ageMinutes]: DemoNotification,
+  [recipient, actor, type, title, createdAt]: DemoNotification,
+  { isRead }: { isRead: boolean },
 ): Promise<void> {
   const { recordType } = TYPE_DEFINITIONS[type];
   const [record] = await selectRows<{ id: string }>(
     `SELECT id FROM ${RECORD_SOURCES[recordType]} AND domain_id = $domainId`,
     { title, domainId },
   );
-  const createdAt = subMinutes(new Date(), ageMinutes);
   await Notification.create({
     domainId,
     type,
@@ -70,15 +83,18 @@ async function seedNotification(
     userId: userIds[recipient],
     actorId: userIds[actor],
     recordId: requireRecord(record, `Demo ${recordType} "${title}"`).id,
-    readAt: ageMinutes < UNREAD_AGE_MINUTES ? null : createdAt,
+    readAt: isRead ? createdAt : null,
   });
 }
 
 export async function seedNotifications(company: DemoCompany): Promise<void> {
   for (const notification of NORFIELD_NOTIFICATIONS) {
-    await seedNotification(company, company.norfieldId, notification);
+    await seedNotification(company, company.norfieldId, notification, { isRead: false });
+  }
+  for (const notification of READ_NORFIELD_NOTIFICATIONS) {
+    await seedNotification(company, company.norfieldId, notification, { isRead: true });
   }
   for (const notification of BRIGHTWELL_NOTIFICATIONS) {
-    await seedNotification(company, company.brightwellId, notification);
+    await seedNotification(company, company.brightwellId, notification, { isRead: false });
   }
 }

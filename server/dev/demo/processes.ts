@@ -1,5 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { subHours } from 'date-fns/subHours';
+import { minutesInHour } from 'date-fns/constants';
 import { Comment } from '../../src/database/models/comment.js';
 import type { HistoryEntry, ProcessData } from '../../src/database/models/process-instance.js';
 import type { ProcessTemplate } from '../../src/database/models/process-template.js';
@@ -9,7 +8,7 @@ import {
   insertInstance,
 } from '../../src/modules/processes/process-transitions.js';
 import type { DemoCompany, PersonKey } from './company.js';
-import { getRelativeInstant } from './dates.js';
+import { formatRelativeDate, getRelativeInstant, getWorkingInstant } from './dates.js';
 import { insertDemoTemplates, type TemplateKey } from './process-templates.js';
 
 interface DemoProcess {
@@ -20,10 +19,6 @@ interface DemoProcess {
   /** One transition a day, from the day after the start. */
   transitions?: [type: HistoryEntry['type'], actor: PersonKey, comment?: string][];
   comments?: [author: PersonKey, body: string][];
-}
-
-function formatRelativeDate(dayOffset: number): string {
-  return lightFormat(getRelativeInstant(dayOffset, '12:00'), 'yyyy-MM-dd');
 }
 
 const DEMO_PROCESSES: DemoProcess[] = [
@@ -146,7 +141,7 @@ async function seedProcess(
       parentId: instance.id,
       authorId: userIds[author],
       body,
-      createdAt: subHours(new Date(), comments.length - index),
+      createdAt: getWorkingInstant((index - comments.length) * minutesInHour),
     });
   }
   await instance.update({ commentCount: comments.length });

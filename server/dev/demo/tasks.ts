@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { subHours } from 'date-fns/subHours';
+import { minutesInHour } from 'date-fns/constants';
 import { Comment } from '../../src/database/models/comment.js';
 import { Task, type TaskPriority, type TaskStatus } from '../../src/database/models/task.js';
 import { buildStatusFields } from '../../src/modules/tasks/task-status.js';
 import { renderPdf } from '../render-files.js';
 import type { DemoCompany, PersonKey } from './company.js';
-import { getRelativeInstant } from './dates.js';
+import { getRelativeInstant, getWorkingInstant } from './dates.js';
 import { seedFile } from './files.js';
 
 interface DemoTask {
@@ -112,7 +112,7 @@ function buildCompletedTasks(): DemoTask[] {
     CUSTOMER_SITES.map((site, siteIndex): DemoTask => ({
       title: `${job} at ${site}`,
       assignee,
-      due: [-1 - siteIndex * (jobIndex + 1), '15:00'],
+      due: [-1 - siteIndex * Math.min(jobIndex + 1, 3), '15:00'],
       status: 'done',
     })),
   );
@@ -155,7 +155,7 @@ async function seedTask(
       parentId: task.id,
       authorId: userIds[author],
       body,
-      createdAt: subHours(new Date(), comments.length - index),
+      createdAt: getWorkingInstant((index - comments.length) * minutesInHour),
     })),
   );
 }

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns/subMinutes';
+import { format } from 'date-fns/format';
 import { executeStatement } from '../../src/database/connection.js';
 import { Comment } from '../../src/database/models/comment.js';
 import { Ticket, type TicketRow } from '../../src/database/models/ticket.js';
@@ -6,15 +6,17 @@ import type { CommentFields } from '../../src/modules/comments/comments.service.
 import { buildStatusFields } from '../../src/modules/tickets/ticket-status.js';
 import { getThreadParent } from '../../src/modules/tickets/ticket-thread.js';
 import type { DemoCompany, PersonKey } from './company.js';
+import { getRelativeInstant, getWorkingInstant, WORKDAY_MINUTES } from './dates.js';
 
 const HOUR_MINUTES = 60;
-const DAY_MINUTES = 24 * HOUR_MINUTES;
+const SURVEY_WEEKDAY = format(getRelativeInstant(2, '14:00'), 'EEEE');
 
 interface DemoTicket extends Pick<
   TicketRow,
   'number' | 'customerName' | 'subject' | 'channel' | 'status'
 > {
   customerContact?: string;
+  /** Counts working hours only. */
   ageMinutes: number;
   creator: PersonKey;
   assignee?: PersonKey;
@@ -61,7 +63,11 @@ const NORFIELD_TICKETS: DemoTicket[] = [
       'They need a quote for a new extraction hood over two deck ovens, fitted within two months.',
     messages: [
       ['jon', 'note', 'The ceiling is only 2.4 m. Check the duct run before you price it.'],
-      ['maya', 'reply', 'We can survey on Monday at 14:00 and send the quote the next day.'],
+      [
+        'maya',
+        'reply',
+        `We can survey on ${SURVEY_WEEKDAY} at 14:00 and send the quote the next day.`,
+      ],
     ],
   },
   {
@@ -71,7 +77,7 @@ const NORFIELD_TICKETS: DemoTicket[] = [
     subject: 'Thermostat keeps resetting',
     channel: 'email',
     status: 'waiting',
-    ageMinutes: 27 * HOUR_MINUTES,
+    ageMinutes: WORKDAY_MINUTES + 3 * HOUR_MINUTES,
     creator: 'sofia',
     assignee: 'jon',
     request: 'The hall thermostat goes back to 16 °C every night, so the mornings are cold.',
@@ -93,7 +99,7 @@ const NORFIELD_TICKETS: DemoTicket[] = [
     subject: 'Invoice 2291 has the old address',
     channel: 'email',
     status: 'open',
-    ageMinutes: 2 * DAY_MINUTES,
+    ageMinutes: 2 * WORKDAY_MINUTES,
     creator: 'liam',
     assignee: 'anna',
     request: 'We have moved to 14 Foundry Road. Please reissue the invoice so that we can pay it.',
@@ -106,7 +112,7 @@ const NORFIELD_TICKETS: DemoTicket[] = [
     subject: 'Move the service visit',
     channel: 'phone',
     status: 'waiting',
-    ageMinutes: 4 * DAY_MINUTES,
+    ageMinutes: 4 * WORKDAY_MINUTES,
     creator: 'kenji',
     assignee: 'maya',
     request: 'They have a wedding on the day of the heat pump service and would like another date.',
@@ -121,7 +127,7 @@ const NORFIELD_TICKETS: DemoTicket[] = [
     subject: 'Dripping valve in the reading room',
     channel: 'phone',
     status: 'resolved',
-    ageMinutes: 6 * DAY_MINUTES,
+    ageMinutes: 6 * WORKDAY_MINUTES,
     creator: 'sofia',
     assignee: 'jon',
     request: 'A radiator valve is dripping next to the local history shelves.',
@@ -136,7 +142,7 @@ const NORFIELD_TICKETS: DemoTicket[] = [
     subject: 'Copy of the gas certificate',
     channel: 'walk_in',
     status: 'closed',
-    ageMinutes: 12 * DAY_MINUTES,
+    ageMinutes: 12 * WORKDAY_MINUTES,
     creator: 'anna',
     assignee: 'anna',
     request: 'The manager came in for a copy of the gas certificate for their insurer.',
@@ -192,7 +198,7 @@ async function seedTicket(
   const entries = buildThread(company, demoTicket);
   // The entries are spread evenly over the ticket's age.
   const getEntryInstant = (index: number): Date =>
-    subMinutes(new Date(), ageMinutes * (1 - index / entries.length));
+    getWorkingInstant(-ageMinutes * (1 - index / entries.length));
 
   const ticket = await Ticket.create({
     domainId,

@@ -13,7 +13,7 @@ export function getDevelopmentDatabaseUrl(): string {
   return parseDatabaseUrl({ DATABASE_URL: DEFAULT_DATABASE_URL, ...loadEnvironment() });
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

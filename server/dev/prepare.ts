@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { closeDatabase, connectDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrator.js';
 import { User } from '../src/database/models/user.js';
@@ -8,12 +9,13 @@ import {
   getDevelopmentDatabaseUrl,
 } from './databases.js';
 import { seedDemoData } from './demo/index.js';
-import { createDevelopmentServices } from './services.js';
+import { createDevelopmentServices, getDevelopmentStorageDirectory } from './services.js';
 
 runMain(async () => {
   const databaseUrl = getDevelopmentDatabaseUrl();
   if (process.argv.includes('--reset')) {
     await dropDisposableDatabase(databaseUrl);
+    await rm(getDevelopmentStorageDirectory(databaseUrl), { recursive: true, force: true });
   }
   await createDatabaseIfMissing(databaseUrl);
   await connectDatabase(databaseUrl);

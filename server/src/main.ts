@@ -5,18 +5,19 @@ import { createLogger } from './logger.js';
 import { runMain, waitForShutdownSignal } from './process.js';
 import { createExpoPushSender } from './push/expo-push-sender.js';
 import { startServer } from './server.js';
-import { FileStorage } from './storage/file-storage.js';
+import { openFileStorage } from './storage/file-storage.js';
 
 runMain(async () => {
   const config = parseConfig(loadEnvironment());
   const logger = createLogger(config.logLevel);
+  const fileStorage = openFileStorage(config.storageDirectory);
   await connectDatabase(config.databaseUrl);
   await assertDatabaseMigrated();
 
   const server = await startServer({
     config,
     logger,
-    fileStorage: new FileStorage(config.storageDirectory),
+    fileStorage,
     pushSender: createExpoPushSender(config.expoAccessToken),
   });
   logger.info({ port: server.port }, 'Server listening');

@@ -1,6 +1,7 @@
-import { statSync } from 'node:fs';
+import { accessSync, constants, mkdirSync, statSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { OperatorError } from '../process.js';
 
 async function syncToDisk(path: string): Promise<void> {
   const handle = await open(path);
@@ -46,4 +47,19 @@ export class FileStorage {
       }
     }
   }
+}
+
+/** `directory` is never created here, because a missing one usually means an unmounted volume. */
+export function openFileStorage(directory: string): FileStorage {
+  const fileStorage = new FileStorage(directory);
+  try {
+    accessSync(directory, constants.W_OK);
+    mkdirSync(fileStorage.uploadDirectory, { recursive: true });
+    accessSync(fileStorage.uploadDirectory, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(
+      `STORAGE_DIRECTORY (${directory}) must be an existing, writable directory. ${String(error)}`,
+    );
+  }
+  return fileStorage;
 }

@@ -1,6 +1,7 @@
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify';
 import type { Response } from 'express';
+import { streamResponse } from '../../http/stream-response.js';
 import type { ExportQuery } from './exports.schemas.js';
 
 export type CsvCell = string | number | null | undefined;
@@ -25,5 +26,5 @@ export function streamCsv(
     delimiter: decimalSeparator === ',' ? ';' : ',',
     record_delimiter: 'windows',
   });
-  return pipeline(rows, stringifier, response);
+  return streamResponse(response, Readable.from(rows).compose(stringifier));
 }

@@ -1,9 +1,9 @@
 import { open } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import type { FileInfo } from '../../database/models/stored-file.js';
 import { requireMembership } from '../../http/authentication.js';
 import { addSessionRoute, type ApiRouter, type HttpContext } from '../../http/route.js';
+import { streamResponse } from '../../http/stream-response.js';
 import { fileInfoSchema, fileParamsSchema, uploadFieldsSchema } from './files.schemas.js';
 import { findReadableFile, storeFile } from './files.service.js';
 import { receiveUpload } from './receive-upload.js';
@@ -17,7 +17,7 @@ async function streamFile({ response, services }: HttpContext, file: FileInfo): 
     'Content-Security-Policy': "default-src 'none'; sandbox",
     'Cache-Control': 'no-store, no-transform',
   });
-  await pipeline(handle.createReadStream(), response);
+  await streamResponse(response, handle.createReadStream());
 }
 
 export function addFileRoutes(router: ApiRouter): void {

@@ -1,8 +1,26 @@
-import { Expo } from 'expo-server-sdk';
+import { Expo, type ExpoPushTicket } from 'expo-server-sdk';
 import { Agent } from 'undici';
-import type { PushSender } from './push-sender.js';
+import { z } from 'zod';
+import type { PushMessage, PushSender } from './push-sender.js';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+
+const mixedProjectsErrorSchema = z.object({ code: z.literal('PUSH_TOO_MANY_EXPERIENCE_IDS') });
+
+async function sendBatch(expo: Expo, messages: PushMessage[]): Promise<ExpoPushTicket[]> {
+  try {
+    return await expo.sendPushNotificationsAsync(messages);
+  } catch (error) {
+    if (!mixedProjectsErrorSchema.safeParse(error).success) {
+      throw error;
+    }
+    // Expo refuses a whole batch that holds a token of another project, such as a test build's.
+    const tickets = await Promise.all(
+      messages.map((message) => expo.sendPushNotificationsAsync([message])),
+    );
+    return tickets.flat();
+  }
+}
 
 export function createExpoPushSender(
   accessToken: string | undefined,
@@ -16,7 +34,7 @@ export function createExpoPushSender(
   });
   const expo = new Expo({ accessToken, httpAgent });
   return {
-    sendMessages: (messages) => expo.sendPushNotificationsAsync(messages),
+    sendMessages: (messages) => sendBatch(expo, messages),
     fetchReceipts: (ticketIds) => expo.getPushNotificationReceiptsAsync(ticketIds),
   };
 }

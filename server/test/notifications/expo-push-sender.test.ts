@@ -40,6 +40,14 @@ describe('Expo push sender', () => {
     expect(await createExpoPushSender().sendMessages([MESSAGE])).toEqual([TICKET]);
   });
 
+  it('sends messages singly when their tokens belong to different projects', async () => {
+    queueResponse(400, { errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Mixed' }] });
+    queueResponse(200, { data: [TICKET] });
+    queueResponse(200, { data: [TICKET] });
+
+    expect(await createExpoPushSender().sendMessages([MESSAGE, MESSAGE])).toEqual([TICKET, TICKET]);
+  });
+
   it('returns receipts by ticket id', async () => {
     queueResponse(200, { data: { 'ticket-1': { status: 'ok' } } });
 

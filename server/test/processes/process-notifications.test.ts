@@ -69,4 +69,50 @@ describe('process notifications', () => {
 
     expect(await findNotifications(company)).toEqual({ teammate: ['process_waiting'] });
   });
+
+  it.each([
+    ['manager', ['process_commented']],
+    ['member', []],
+  ])('sends an earlier commenter who is now a %s %j', async (role, expectedTypes) => {
+    const { admin, manager, starter } = await createProcessCompany();
+    const { path } = await createProcess({ starter });
+    await manager.client.post(`${path}/comments`, { body: 'Why?' }).expect(201);
+    await admin.client.patch(`/members/${manager.userId}`, { role });
+
+    await starter.client.post(`${path}/comments`, { body: 'It broke.' });
+
+    expect(await findNotificationTypes(manager)).toEqual(expectedTypes);
+  });
+
+  it('notifies a past approver who has commented', async () => {
+    const { manager, starter } = await createProcessCompany();
+    const { path } = await createProcess({ starter });
+    await manager.client.post(`${path}/comments`, { body: 'Why?' });
+    await manager.client.post(`${path}/approve`, { expectedStep: 1 });
+
+    await starter.client.post(`${path}/comments`, { body: 'It broke.' });
+
+    expect(await findNotificationTypes(manager)).toEqual(['process_commented']);
+  });
+});
+
+describe('a named approver who is removed', () => {
+  it('is reported to the admins while their step is waiting', async () => {
+    const company = await createProcessCompany();
+    await createProcess({ starter: company.starter, approvers: [company.teammate] });
+
+    await company.admin.client.delete(`/members/${company.teammate.userId}`);
+
+    expect(await findNotifications(company)).toEqual({ admin: ['process_approver_left'] });
+  });
+
+  it('is reported to the admins when their step is reached', async () => {
+    const { admin, starter, teammate } = await createProcessCompany();
+    const { path } = await createProcess({ starter, approvers: ['admin', teammate] });
+    await admin.client.delete(`/members/${teammate.userId}`);
+
+    await admin.client.post(`${path}/approve`, { expectedStep: 1 });
+
+    expect(await findNotificationTypes(admin)).toEqual(['process_approver_left']);
+  });
 });

@@ -54,6 +54,7 @@ export const notifications = {
     process_step_approved: '{{name}} approved a step',
     process_approved: '{{name}} approved this request',
     process_rejected: '{{name}} rejected this request',
+    process_approver_left: '{{name}} has left, so this needs a new approver',
     process_cancelled: '{{name}} cancelled this request',
     process_commented: '{{name}} commented',
     claim_submitted: '{{name}} submitted this claim',

@@ -22,6 +22,7 @@ export const NOTIFICATION_TYPES = [
   'process_approved',
   'process_rejected',
   'process_cancelled',
+  'process_approver_left',
   'process_commented',
   'claim_submitted',
   'claim_approved',

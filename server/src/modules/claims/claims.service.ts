@@ -11,6 +11,7 @@ import {
 } from '../../http/errors.js';
 import { assertCurrencyPrecision } from '../../http/money.js';
 import { detachFiles, replaceReceipts } from '../files/file-references.js';
+import { dismissNotifications } from '../notifications/dismiss-notifications.js';
 import { notifyReviewers } from './claim-notifications.js';
 import { buildClaimVisibilityScope, getClaimPermissions } from './claims.policy.js';
 import type { ClaimResponse, CreateClaimInput, UpdateClaimInput } from './claims.schemas.js';
@@ -168,6 +169,7 @@ export async function withdrawClaim(
     submittedAt: null,
     withdrawals: [...claim.withdrawals, withdrawal].slice(-RETAINED_WITHDRAWAL_COUNT),
   });
+  await dismissNotifications('claim', claimId);
   return serializeClaim(membership, claim.get());
 }
 

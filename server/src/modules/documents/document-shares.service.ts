@@ -2,6 +2,7 @@ import { executeStatement } from '../../database/connection.js';
 import { Folder } from '../../database/models/folder.js';
 import type { CallerMembership } from '../../http/authentication.js';
 import { ApiError } from '../../http/errors.js';
+import { dismissNotifications } from '../notifications/dismiss-notifications.js';
 import { notifyUsers } from '../notifications/notify-users.js';
 import { requireTeam } from '../teams/require-team.js';
 import type { DocumentResponse } from './documents.schemas.js';
@@ -40,12 +41,13 @@ export async function unshareDocument(
   teamId: string,
 ): Promise<DocumentResponse> {
   const document = await findEditableDocument(membership, documentId);
-  await requireTeam(membership.domainId, teamId);
+  const team = await requireTeam(membership.domainId, teamId);
 
   await document.update(
     { sharedTeamIds: document.sharedTeamIds.filter((id) => id !== teamId) },
     SHARE_UPDATE_OPTIONS,
   );
+  await dismissNotifications('document', documentId, [...team.managerIds, ...team.memberIds]);
   return serializeDocument(membership, document.get(), 'folder');
 }
 

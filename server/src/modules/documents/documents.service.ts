@@ -8,6 +8,7 @@ import { assertAllowed, requireRecord } from '../../http/errors.js';
 import { findPage, mapPage, type Page, type PageOrder } from '../../http/pagination.js';
 import { idSchema, instantInputSchema, longTextSchema } from '../../http/schemas.js';
 import { detachFiles } from '../files/file-references.js';
+import { dismissNotifications } from '../notifications/dismiss-notifications.js';
 import {
   buildDocumentScope,
   buildFolderScope,
@@ -156,6 +157,7 @@ export async function deleteDocument(
   const document = await findEditableDocument(membership, documentId);
 
   await detachFiles({ recordType: 'document', recordId: documentId });
+  await dismissNotifications('document', documentId);
   await document.destroy();
   await adjustDocumentCount(document.folderId, -1);
 }

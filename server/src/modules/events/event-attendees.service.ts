@@ -5,6 +5,7 @@ import { EventAttendee, type AttendeeRow } from '../../database/models/event-att
 import type { NotificationType } from '../../database/models/notification.js';
 import type { CallerMembership } from '../../http/authentication.js';
 import { requireActiveMembers } from '../members/active-members.js';
+import { dismissNotifications } from '../notifications/dismiss-notifications.js';
 import { notifyUsers } from '../notifications/notify-users.js';
 
 /** Returns the attendees of each event by its id, in one query. */
@@ -69,6 +70,7 @@ export async function replaceAttendees(
 
   await inviteAttendees(membership, event, addedIds);
   await EventAttendee.destroy({ where: { eventId: event.id, userId: removedIds } });
+  await dismissNotifications('event', event.id, removedIds);
   await notifyOfEvent(membership, event, 'event_cancelled', removedIds);
   return previousIds.filter((userId) => userIds.includes(userId));
 }

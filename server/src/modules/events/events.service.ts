@@ -6,6 +6,7 @@ import type { CallerMembership } from '../../http/authentication.js';
 import { ApiError, assertAllowed, assertTimeRange, requireRecord } from '../../http/errors.js';
 import { findPage, mapPage, type Page, type PageOrder } from '../../http/pagination.js';
 import { idSchema, instantInputSchema } from '../../http/schemas.js';
+import { dismissNotifications } from '../notifications/dismiss-notifications.js';
 import { requireTeam } from '../teams/require-team.js';
 import { assertLinkableTicket } from '../tickets/linked-work.js';
 import {
@@ -159,6 +160,7 @@ export async function deleteEvent(membership: CallerMembership, eventId: string)
   assertAllowed(canManageEvent(membership, event), `delete event ${eventId}`);
 
   const attendeeIds = await findAttendeeIds(eventId);
+  await dismissNotifications('event', eventId);
   await notifyOfEvent(membership, event, 'event_cancelled', [event.creatorId, ...attendeeIds]);
   await event.destroy();
 }

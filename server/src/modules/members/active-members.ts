@@ -1,4 +1,5 @@
 import { Transaction } from 'sequelize';
+import { selectRows } from '../../database/connection.js';
 import { Membership, type MembershipRow } from '../../database/models/membership.js';
 import { ApiError } from '../../http/errors.js';
 
@@ -28,4 +29,14 @@ export async function requireActiveMembers(
     );
   }
   return memberships;
+}
+
+/** The active admins of a domain whose accounts are enabled. */
+export async function findAdminIds(domainId: string): Promise<string[]> {
+  const admins = await selectRows<{ id: string }>(
+    `SELECT id FROM memberships JOIN users ON id = user_id
+     WHERE domain_id = $domainId AND role = 'admin' AND active AND disabled_at IS NULL`,
+    { domainId },
+  );
+  return admins.map((admin) => admin.id);
 }

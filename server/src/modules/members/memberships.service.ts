@@ -1,11 +1,12 @@
 import { Transaction } from 'sequelize';
 import { executeStatement } from '../../database/connection.js';
 import { Membership, type Role } from '../../database/models/membership.js';
-import { User } from '../../database/models/user.js';
 import type { CallerMembership } from '../../http/authentication.js';
 import { ApiError, requireRecord } from '../../http/errors.js';
 import { isAdmin } from '../domains/domains.policy.js';
+import { reportStalledProcesses } from '../processes/process-notifications.js';
 import { demoteTeamManager, removeFromTeams } from '../teams/teams.service.js';
+import { findAdminIds } from './active-members.js';
 import { releaseOpenWork } from './release-work.js';
 
 /** Serializes the membership changes of a domain, so that two admins can't both pass a check. */
@@ -32,12 +33,8 @@ async function assertNotLastAdmin(membership: Membership): Promise<void> {
     return;
   }
   const { domainId, userId } = membership;
-  const admins = await Membership.findAll({
-    where: { domainId, role: 'admin', active: true },
-    raw: true,
-  });
-  const otherAdminIds = admins.map((admin) => admin.userId).filter((adminId) => adminId !== userId);
-  if ((await User.count({ where: { id: otherAdminIds, disabledAt: null } })) === 0) {
+  const adminIds = await findAdminIds(domainId);
+  if (adminIds.every((adminId) => adminId === userId)) {
     throw new ApiError(409, 'last_admin', `User ${userId} is the last admin of domain ${domainId}`);
   }
 }
@@ -83,6 +80,7 @@ export async function endMembership(
   const { domainId, userId } = membership;
   await removeFromTeams(domainId, userId);
   await releaseOpenWork(domainId, userId);
+  await reportStalledProcesses(domainId, userId);
 }
 
 export async function leaveDomain({ domainId, userId }: CallerMembership): Promise<void> {

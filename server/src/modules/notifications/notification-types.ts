@@ -27,6 +27,10 @@ export const TYPE_DEFINITIONS: Record<NotificationType, TypeDefinition> = {
   process_approved: { recordType: 'process', action: 'approved this request' },
   process_rejected: { recordType: 'process', action: 'rejected this request' },
   process_cancelled: { recordType: 'process', action: 'cancelled this request' },
+  process_approver_left: {
+    recordType: 'process',
+    action: 'has left, so this needs a new approver',
+  },
   process_commented: { recordType: 'process', action: 'commented on this request' },
   claim_submitted: { recordType: 'claim', action: 'submitted this claim' },
   claim_approved: { recordType: 'claim', action: 'approved your claim' },

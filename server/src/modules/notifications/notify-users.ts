@@ -6,6 +6,8 @@ import { enqueuePush } from './push-delivery.js';
 // A push message is limited to 4 KiB, and some records are named by a long description.
 const MAX_TITLE_LENGTH = 255;
 
+export type Actor = Pick<CallerMembership, 'domainId' | 'userId'>;
+
 interface NotificationInput {
   type: NotificationType;
   /** Nulls, duplicates, former members and the caller are skipped. */
@@ -16,7 +18,7 @@ interface NotificationInput {
 
 /** Notifies users of the caller's action, in the write's transaction. */
 export async function notifyUsers(
-  { domainId, userId: actorId }: CallerMembership,
+  { domainId, userId: actorId }: Actor,
   { userIds, ...fields }: NotificationInput,
 ): Promise<void> {
   const recipientIds = userIds.filter(

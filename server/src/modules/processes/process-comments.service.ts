@@ -2,9 +2,9 @@ import type { Comment, CommentRow } from '../../database/models/comment.js';
 import type { CallerMembership } from '../../http/authentication.js';
 import type { Page, PageQuery } from '../../http/pagination.js';
 import type { CreateCommentInput } from '../comments/comments.schemas.js';
-import { createComment, findCommenterIds, listComments } from '../comments/comments.service.js';
-import { findProcess, findProcessForUpdate, notifyParticipants } from './processes.service.js';
-import { findApproverIds } from './step-approvers.js';
+import { createComment, listComments } from '../comments/comments.service.js';
+import { notifyOfComment } from './process-notifications.js';
+import { findProcess, findProcessForUpdate } from './processes.service.js';
 
 export async function listProcessComments(
   membership: CallerMembership,
@@ -21,13 +21,8 @@ export async function createProcessComment(
   input: CreateCommentInput,
 ): Promise<Comment> {
   const instance = await findProcessForUpdate(membership, processId);
-  const parent = { parentType: 'process', parentId: instance.id } as const;
 
   await instance.update({ commentCount: instance.commentCount + 1 });
-  await notifyParticipants(membership, instance, 'process_commented', [
-    instance.startedBy,
-    ...(await findApproverIds(instance)),
-    ...(await findCommenterIds(parent)),
-  ]);
-  return createComment(membership, parent, input);
+  await notifyOfComment(membership, instance);
+  return createComment(membership, { parentType: 'process', parentId: instance.id }, input);
 }

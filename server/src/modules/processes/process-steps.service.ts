@@ -2,15 +2,11 @@ import type { ProcessInstance } from '../../database/models/process-instance.js'
 import type { CallerMembership } from '../../http/authentication.js';
 import { ApiError, assertAllowed, createTransitionError } from '../../http/errors.js';
 import { requireActiveMembers } from '../members/active-members.js';
+import { notifyApprovers, notifyParticipants } from './process-notifications.js';
 import { applyTransition } from './process-transitions.js';
 import { canCancelProcess, canReassignStep } from './processes.policy.js';
 import type { DecideStepInput, ProcessResponse, ReassignStepInput } from './processes.schemas.js';
-import {
-  findProcessForUpdate,
-  notifyApprovers,
-  notifyParticipants,
-  serializeProcess,
-} from './processes.service.js';
+import { findProcessForUpdate, serializeProcess } from './processes.service.js';
 import { findApproverIds, findDecidableIds } from './step-approvers.js';
 
 function assertRunning({ id, status }: ProcessInstance): void {

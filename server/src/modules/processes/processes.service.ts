@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Op, type WhereOptions } from 'sequelize';
 import { executeStatement } from '../../database/connection.js';
-import type { NotificationType } from '../../database/models/notification.js';
 import { ProcessInstance, type ProcessRow } from '../../database/models/process-instance.js';
 import { ProcessTemplate } from '../../database/models/process-template.js';
 import { buildSearchCondition } from '../../database/text-search.js';
@@ -9,8 +8,8 @@ import type { CallerMembership } from '../../http/authentication.js';
 import { ApiError, requireRecord } from '../../http/errors.js';
 import { findPage, NEWEST_FIRST, type Page, type PageOrder } from '../../http/pagination.js';
 import { idSchema, instantInputSchema } from '../../http/schemas.js';
-import { notifyUsers } from '../notifications/notify-users.js';
 import { parseAnswers } from './process-answers.js';
+import { notifyApprovers } from './process-notifications.js';
 import { insertInstance } from './process-transitions.js';
 import {
   buildVisibleProcessScope,
@@ -23,7 +22,7 @@ import type {
   ProcessResponse,
   StartProcessInput,
 } from './processes.schemas.js';
-import { findApproverIds, findDecidableIds } from './step-approvers.js';
+import { findDecidableIds } from './step-approvers.js';
 
 const WAITING_ORDER: PageOrder = {
   direction: 'ASC',
@@ -79,27 +78,6 @@ export async function findProcessForUpdate(
     { domainId: membership.domainId, processId },
   );
   return findProcess(membership, processId);
-}
-
-export function notifyParticipants(
-  membership: CallerMembership,
-  instance: ProcessRow,
-  type: Extract<NotificationType, `process_${string}`>,
-  userIds: string[],
-): Promise<void> {
-  return notifyUsers(membership, { type, userIds, recordId: instance.id, title: instance.name });
-}
-
-export async function notifyApprovers(
-  membership: CallerMembership,
-  instance: ProcessRow,
-): Promise<void> {
-  await notifyParticipants(
-    membership,
-    instance,
-    'process_waiting',
-    await findApproverIds(instance),
-  );
 }
 
 function buildFilterScope(

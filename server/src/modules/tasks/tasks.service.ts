@@ -14,6 +14,7 @@ import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { deleteComments } from '../comments/comments.service.js';
 import { detachFiles } from '../files/file-references.js';
 import { findActiveMembers, requireActiveMembers } from '../members/active-members.js';
+import { dismissNotifications } from '../notifications/dismiss-notifications.js';
 import { notifyUsers } from '../notifications/notify-users.js';
 import { assertLinkableTicket, recordTaskCompletionChange } from '../tickets/linked-work.js';
 import { assertStatusTransition, buildOverdueCondition, buildStatusFields } from './task-status.js';
@@ -194,6 +195,7 @@ export async function deleteTask(membership: CallerMembership, taskId: string): 
 
   await deleteComments({ parentType: 'task', parentId: taskId });
   await detachFiles({ recordType: 'task', recordId: taskId });
+  await dismissNotifications('task', taskId);
   await task.destroy();
 }
 

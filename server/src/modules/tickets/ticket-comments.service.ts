@@ -7,7 +7,7 @@ import { notifyUsers } from '../notifications/notify-users.js';
 import { assertNotClosed, buildStatusFields, isOpenedByComment } from './ticket-status.js';
 import { appendThreadEntry, getThreadParent } from './ticket-thread.js';
 import type { CreatedTicketComment, CreateTicketCommentInput } from './tickets.schemas.js';
-import { changeStatus, findTicketForUpdate, getTicket } from './tickets.service.js';
+import { changeStatus, findTicketForUpdate, findTicket } from './tickets.service.js';
 
 async function openTicket(membership: CallerMembership, ticket: Ticket): Promise<void> {
   if (ticket.status === 'new') {
@@ -23,7 +23,7 @@ export async function listTicketComments(
   ticketId: string,
   query: PageQuery,
 ): Promise<Page<CommentRow>> {
-  const ticket = await getTicket(membership, ticketId, { attributes: ['id'] });
+  const ticket = await findTicket(membership, ticketId, { attributes: ['id'] });
   return listComments(membership, getThreadParent(ticket), query);
 }
 

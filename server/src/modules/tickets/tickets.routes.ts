@@ -13,7 +13,7 @@ import {
   ticketSchema,
   updateTicketSchema,
 } from './tickets.schemas.js';
-import { createTicket, getTicket, listTickets, updateTicket } from './tickets.service.js';
+import { createTicket, findTicket, listTickets, updateTicket } from './tickets.service.js';
 
 export function addTicketRoutes(router: ApiRouter): void {
   addRoute(
@@ -54,7 +54,7 @@ export function addTicketRoutes(router: ApiRouter): void {
       status: 200,
       response: ticketSchema,
     },
-    ({ membership, params }) => getTicket(membership, params.ticketId),
+    ({ membership, params }) => findTicket(membership, params.ticketId),
   );
 
   addRoute(

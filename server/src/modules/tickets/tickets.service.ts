@@ -28,7 +28,7 @@ const RESOLVED_ORDER: PageOrder = {
   keys: { statusChangedAt: instantInputSchema, id: idSchema },
 };
 
-export async function getTicket(
+export async function findTicket(
   { domainId }: CallerMembership,
   ticketId: string,
   options?: FindOptions,
@@ -43,7 +43,7 @@ export function findTicketForUpdate(
   membership: CallerMembership,
   ticketId: string,
 ): Promise<Ticket> {
-  return getTicket(membership, ticketId, { lock: Transaction.LOCK.NO_KEY_UPDATE });
+  return findTicket(membership, ticketId, { lock: Transaction.LOCK.NO_KEY_UPDATE });
 }
 
 function buildFilterCondition(

@@ -85,8 +85,7 @@ export async function createPopulatedDomain() {
   return { admin, examples };
 }
 
-/** Returns every row, of any table, that has a UUID column with one of the ids in `exampleSets`. */
-export async function readRelatedRows(...exampleSets) {
+async function buildRelatedRowsQuery() {
   const tables = await selectRows(
     `SELECT table_name AS name, string_agg(format('%I = ANY($1)', column_name), ' OR ') AS condition
      FROM information_schema.columns WHERE table_schema = 'public' AND data_type = 'uuid' AND is_updatable = 'YES'
@@ -95,6 +94,13 @@ export async function readRelatedRows(...exampleSets) {
   const queries = tables.map(
     ({ name, condition }) => `SELECT ${name}::text AS content FROM ${name} WHERE ${condition}`,
   );
+  return `${queries.join(' UNION ALL ')} ORDER BY content`;
+}
+
+const relatedRowsQuery = await buildRelatedRowsQuery();
+
+/** Returns every row, of any table, that has a UUID column with one of the ids in `exampleSets`. */
+export async function readRelatedRows(...exampleSets) {
   const ids = exampleSets.flatMap(Object.values).filter((value) => /^[0-9a-f-]{36}$/.test(value));
-  return selectRows(`${queries.join(' UNION ALL ')} ORDER BY content`, [ids]);
+  return selectRows(relatedRowsQuery, [ids]);
 }

@@ -48,10 +48,13 @@ test('a task created offline survives a restart and syncs exactly once', async (
 
 test('a comment whose response is lost is stored once', async ({ app, company }) => {
   const { api, taskPath } = await openAssignedTask(app, company);
+  await app.waitForContent();
   await app.dropNextResponse('**/comments');
+  const replay = app.page.waitForResponse((response) => response.request().method() === 'POST');
 
   await app.getField('Add a comment').fill('On my way');
   await app.pressButton('Send');
+  await replay;
 
   await expect(app.getText('On my way').and(app.page.locator('div'))).toBeVisible();
   await expect(app.getText('Waiting to send')).toBeHidden();

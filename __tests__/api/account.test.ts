@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Account } from '../../src/api/account';
+import { deleteFormerDomainData } from '../../src/api/former-domains';
 import { SessionManager } from '../../src/api/session-manager';
 import { buildWrite } from '../factories/outbox';
 import { createFakeServices } from '../support/fake-services';
@@ -36,6 +38,35 @@ it("deletes offline copies with the account's data", async () => {
   );
 
   await (await openAccount(services)).deleteStoredData();
+
+  expect(services.fileStore.files.size).toBe(0);
+});
+
+it("stores nothing after the account's data is deleted", async () => {
+  const account = await openAccount(createFakeServices());
+  await account.deleteStoredData();
+
+  account.queryClient.setQueryData(['norfield', 'task'], 'late response');
+  await Promise.allSettled([account.storage.writeValue('domains/norfield/drafts/a', 'late draft')]);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it('deletes the drafts of a former domain that has no cached query', async () => {
+  const account = await openAccount(createFakeServices());
+  await account.storage.writeValue('domains/former/drafts/a', 'draft');
+  await account.storage.writeValue('domains/norfield/drafts/a', 'draft');
+
+  await deleteFormerDomainData(account, ['norfield']);
+
+  expect(await account.storage.listKeys('')).toEqual(['domains/norfield/drafts/a']);
+});
+
+it('deletes the files of a former domain that has no cached query', async () => {
+  const services = createFakeServices();
+  services.fileStore.files.set('cache/accounts/maya/domains/former/key-1', 'file:///plan.pdf');
+
+  await deleteFormerDomainData(await openAccount(services), ['norfield']);
 
   expect(services.fileStore.files.size).toBe(0);
 });

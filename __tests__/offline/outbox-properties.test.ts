@@ -1,19 +1,20 @@
-import { array, assert, asyncProperty, constantFrom, nat, tuple } from 'fast-check';
+import { array, assert, asyncProperty, constantFrom, nat, record } from 'fast-check';
 import { OutboxSimulation } from '../support/outbox-simulation';
+import { FAULTS, SimulatedServer } from '../support/simulated-server';
 
 const actions = constantFrom(
   'queueWrite',
   'queueWrite',
   'queueWrite',
-  'launchApp',
+  'restartApp',
   'signIn',
   'fireRetryTimeout',
 );
-const stepSequences = array(tuple(actions, nat(40)), { minLength: 5, maxLength: 30 });
-const faultSequences = array(
-  constantFrom('none', 'lostRequest', 'lostResponse', 'serverError', 'refusal', 'expiry'),
-  { minLength: 3, maxLength: 20 },
-);
+const stepSequences = array(record({ action: actions, microtaskCount: nat(60) }), {
+  minLength: 5,
+  maxLength: 30,
+});
+const faultSequences = array(constantFrom(...FAULTS), { minLength: 3, maxLength: 20 });
 
 function sortNumbers(numbers) {
   return [...numbers].sort((left, right) => left - right);
@@ -21,16 +22,18 @@ function sortNumbers(numbers) {
 
 it('applies each write exactly once and in order, or flags it, in 1,000 fault sequences', async () => {
   const property = asyncProperty(stepSequences, faultSequences, async (steps, faults) => {
-    const simulation = new OutboxSimulation(faults);
+    const server = new SimulatedServer(faults);
+    const simulation = new OutboxSimulation(server);
 
     await simulation.runSteps(steps);
 
-    const { acknowledgedWrites, appliedWrites, outbox } = simulation;
-    const flaggedWrites = outbox.getItems().map((item) => item.payload.data);
-    const handledWrites = [...appliedWrites, ...flaggedWrites].filter((write) =>
+    const { acknowledgedWrites, outbox } = simulation;
+    const flaggedWrites = outbox.getItems().map((item) => item.payload.data.writeNumber);
+    const handledWrites = [...server.appliedWrites, ...flaggedWrites].filter((write) =>
       acknowledgedWrites.includes(write),
     );
-    expect(appliedWrites).toEqual(sortNumbers(new Set(appliedWrites)));
+    expect(server.appliedWrites).toEqual(sortNumbers(new Set(server.appliedWrites)));
+    expect(server.prematureWrites).toEqual([]);
     expect(sortNumbers(handledWrites)).toEqual(acknowledgedWrites);
   });
 

@@ -2,6 +2,7 @@ import { isFailingRepeatedly } from '../../src/offline/outbox-item';
 import { OutboxWorker } from '../../src/offline/outbox-worker';
 import { AppError } from '../../src/utils/app-error';
 import { buildWrite, openOutbox } from '../factories/outbox';
+import { delayResponse } from '../support/fake-api';
 
 function createError(status, code = 'any_code') {
   return new AppError({ status, code, message: code });
@@ -16,7 +17,8 @@ async function startWorker(sendRequest, writes = [buildWrite()]) {
     canSend: () => true,
     prepareRequest: async (item) => item.payload,
     onItemSent: jest.fn(),
-    onQueueDrained: jest.fn(),
+    onItemRejected: jest.fn(),
+    onIdle: jest.fn(),
   });
   worker.resume();
   await jest.advanceTimersByTimeAsync(0);
@@ -117,4 +119,19 @@ it.each([
   await jest.advanceTimersByTimeAsync(durationMs);
 
   expect(isFailingRepeatedly(outbox.getItems()[0])).toBe(isFlagged);
+});
+
+it('sends the next item without delay when a failing one is discarded in flight', async () => {
+  const sendRequest = jest
+    .fn()
+    .mockImplementationOnce(delayResponse(100, () => Promise.reject(createError(500))));
+  const { outbox } = await startWorker(sendRequest, [
+    buildWrite({ recordId: 'a' }),
+    buildWrite({ recordId: 'b' }),
+  ]);
+
+  await outbox.discardItems([outbox.getItems()[0].id]);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(outbox.getItems()).toEqual([]);
 });

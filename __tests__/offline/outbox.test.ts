@@ -8,6 +8,18 @@ async function openOutboxWithRejectedCreate() {
   return { outbox, rejectedItem };
 }
 
+function buildEdit(patch) {
+  return buildWrite({ patch, payload: { method: 'patch', url: '/record-1', data: patch } });
+}
+
+function failStorageCall(method, completedCallCount) {
+  const storageMock = AsyncStorage[method];
+  for (let index = 0; index < completedCallCount; index++) {
+    storageMock.mockImplementationOnce(storageMock.getMockImplementation());
+  }
+  storageMock.mockRejectedValueOnce(new Error('The process was killed'));
+}
+
 it('restores items in order after the clock was set back', async () => {
   const outbox = await openOutbox();
   await outbox.addWrite(buildWrite({ title: 'First' }));
@@ -96,3 +108,39 @@ it('replaces a rejected create with the delete of its record', async () => {
 
   expect(outbox.getItems()).toMatchObject([{ effect: 'delete', state: 'pending' }]);
 });
+
+it.each([
+  ['before', 'setItem', 1, ['Title', 'Edit']],
+  ['after', 'removeItem', 0, ['Corrected']],
+])(
+  'loses and repeats no edit after a restart just %s a replacing create is stored',
+  async (_description, method, completedCallCount, expectedTitles) => {
+    const { outbox } = await openOutboxWithRejectedCreate();
+    await outbox.addWrite(buildWrite({ title: 'Edit' }));
+    failStorageCall(method, completedCallCount);
+
+    await Promise.allSettled([
+      outbox.addWrite(
+        buildWrite({ effect: 'create', title: 'Corrected', supersededOps: ['task.update'] }),
+      ),
+    ]);
+
+    expect((await openOutbox()).getItems().map((item) => item.title)).toEqual(expectedTitles);
+  },
+);
+
+it.each([
+  [{ priority: 'urgent' }, []],
+  [{ priority: 'urgent', title: 'New' }, [{ title: 'New' }]],
+])(
+  'removes a priority that was set later from the rejected edit %j',
+  async (patch, expectedBodies) => {
+    const outbox = await openOutbox();
+    const rejectedItem = await outbox.addWrite(buildEdit(patch));
+    await outbox.updateItem(rejectedItem.id, { state: 'rejected' });
+
+    await outbox.completeItem(await outbox.addWrite(buildEdit({ priority: 'low' })));
+
+    expect(outbox.getItems().map((item) => item.payload.data)).toEqual(expectedBodies);
+  },
+);

@@ -19,6 +19,11 @@ export function withholdResponse() {
   return new Promise(() => undefined);
 }
 
+/** A handler that calls `handler` after `delayMs` on the fake clock. */
+export function delayResponse(delayMs, handler) {
+  return (request) => new Promise((resolve) => setTimeout(resolve, delayMs, request)).then(handler);
+}
+
 /**
  * An axios adapter with scripted responses. A route is `METHOD /path`, where `*` matches one
  * segment; its handler is a body, or a function of the request. A request without a handler stays

@@ -19,7 +19,9 @@ export function createFakeFileServices() {
       findFileUri: async (directory) => files.get(directory) ?? null,
       appendToFormData: async (formData, fieldName, uri) => formData.append(fieldName, uri),
       listSubdirectories: async (parent) =>
-        findDirectories(parent).map((directory) => directory.split('/').at(-1)),
+        findDirectories(parent).map(
+          (directory) => directory.slice(parent.length + 1).split('/')[0],
+        ),
       removeDirectory: async (parent) =>
         findDirectories(parent).forEach((directory) => files.delete(directory)),
     },

@@ -11,7 +11,7 @@ export async function openClaims(claims, { routes, role } = {}) {
       ...routes,
     },
   });
-  await openTab(/^More/);
+  await openTab('More');
   await pressButton(/^Reimbursements/);
   return app;
 }

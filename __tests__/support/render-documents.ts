@@ -26,7 +26,7 @@ export async function renderDocuments({
 }
 
 export async function openDocuments() {
-  await openTab(/^More/);
+  await openTab('More');
   await pressButton(/^Documents/);
 }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import '../../src/i18n';
+import './fail-on-console';
 import { resetFakeLocale } from './fake-locale';
 import { resetFakeNetwork } from './fake-network';
 

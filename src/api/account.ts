@@ -1,47 +1,28 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import type { FileStore } from '../device/file-services';
 import { ItemUploader } from '../offline/item-uploader';
 import { Outbox } from '../offline/outbox';
 import type { OutboxItem } from '../offline/outbox-item';
 import { OutboxWorker } from '../offline/outbox-worker';
-import { applyResponseToCache } from '../offline/query-cache';
 import { QueryPersister } from '../offline/query-persister';
 import { ScopedStorage } from '../offline/scoped-storage';
 import { logFailure, type Failure } from '../utils/app-error';
 import { createApiClient, type ApiClient } from './api-client';
+import { CacheUpdater } from './cache-updater';
 import { Connectivity, isOnline } from './connectivity';
 import { AccountFiles } from './files/account-files';
-import {
-  ACCOUNT_SCOPE,
-  DIRECTORY_RESOURCE,
-  DOMAINS_KEY,
-  PROFILE_KEY,
-  PROFILE_RESOURCE,
-} from './query-keys';
-import { buildRequest, type Schemas } from './request';
+import { getUploadDomainId, removeDomainFromList } from './former-domains';
+import { createQueryClient } from './query-client';
+import { isEssentialQuery } from './query-keys';
+import { buildRequest } from './request';
 import type { SessionManager } from './session-manager';
 
-const STALE_TIME_MS = 2000;
-
-/** The prefix for a domain's keys in `Account.storage`. They are deleted when the membership ends. */
-export function getDomainKeyPrefix(domainId: string): string {
-  return `domains/${domainId}/`;
-}
-
-/** One signed-in user's API client, query cache, outbox and storage. */
+/** Connects one signed-in user's API client, query cache, outbox and storage. */
 export class Account {
-  readonly connectivity = new Connectivity();
-  readonly queryClient = new QueryClient({
-    defaultOptions: {
-      queries: {
-        gcTime: Infinity,
-        staleTime: STALE_TIME_MS,
-        retry: false,
-        networkMode: 'always',
-        refetchOnReconnect: 'always',
-      },
-    },
-  });
+  readonly connectivity: Connectivity = new Connectivity(() =>
+    this.client.sendRequest(buildRequest('get', '/health', {})),
+  );
+  readonly queryClient = createQueryClient(this.connectivity);
   readonly storage: ScopedStorage;
   readonly client: ApiClient;
   readonly outbox: Outbox;
@@ -49,6 +30,7 @@ export class Account {
   readonly uploader: ItemUploader;
   readonly worker: OutboxWorker;
   private readonly persister: QueryPersister;
+  private readonly cacheUpdater = new CacheUpdater(this.queryClient);
   private cleanupCallbacks: (() => void)[] = [];
 
   constructor(
@@ -58,7 +40,7 @@ export class Account {
     fileStore: FileStore,
   ) {
     this.storage = new ScopedStorage(`accounts/${encodeURIComponent(accountKey)}/`);
-    this.persister = new QueryPersister(this.queryClient, this.storage);
+    this.persister = new QueryPersister(this.queryClient, this.storage, isEssentialQuery);
     this.outbox = new Outbox(this.storage);
     this.client = createApiClient({
       sessionManager,
@@ -67,8 +49,8 @@ export class Account {
       onFailure: (failure) => this.handleFailure(failure),
     });
     this.files = new AccountFiles(fileStore, this.client, accountKey);
-    this.uploader = new ItemUploader(this.outbox, (domainId, file, transfer) =>
-      this.files.uploadFile(domainId, file, transfer),
+    this.uploader = new ItemUploader(this.outbox, (item, file, transfer) =>
+      this.files.uploadFile(getUploadDomainId(this.queryClient, item), file, transfer),
     );
     this.worker = new OutboxWorker({
       outbox: this.outbox,
@@ -76,18 +58,9 @@ export class Account {
         this.connectivity.store.getState().hasNetwork && sessionManager.isSignedIn(accountKey),
       prepareRequest: (item) => this.uploader.prepareRequest(item),
       sendRequest: this.client.sendRequest,
-      onItemSent: async (item, response) => {
-        await this.cacheResponse(item, response);
-        await this.persister.flush();
-        await Promise.all(
-          item.localFiles.map(({ localKey }) => this.files.removeStagedFile(localKey)),
-        ).catch(logFailure);
-      },
-      onQueueDrained: () =>
-        void this.queryClient.invalidateQueries({
-          predicate: ({ queryKey }) =>
-            queryKey[1] !== DIRECTORY_RESOURCE && queryKey[1] !== PROFILE_RESOURCE,
-        }),
+      onItemSent: (item, response) => this.handleSentItem(item, response),
+      onItemRejected: (item) => this.cacheUpdater.recordRejection(item),
+      onIdle: () => this.cacheUpdater.refetchAffectedQueries(),
     });
   }
 
@@ -113,11 +86,7 @@ export class Account {
           void this.queryClient.invalidateQueries();
         }
       }),
-      // The client reports the probe's outcome to `connectivity`, so the result is not needed here.
-      this.connectivity.startMonitoring(
-        () =>
-          void this.client.sendRequest(buildRequest('get', '/health', {})).catch(() => undefined),
-      ),
+      this.connectivity.startMonitoring(),
     ];
   }
 
@@ -129,7 +98,7 @@ export class Account {
 
   async deleteStoredData(): Promise<void> {
     await this.close();
-    await this.storage.removeEntries('');
+    await this.storage.destroy();
     await this.files.removeAllFiles();
   }
 
@@ -141,43 +110,18 @@ export class Account {
     await Promise.all(unqueuedKeys.map((localKey) => this.files.removeStagedFile(localKey)));
   }
 
-  /** Deletes the data of every domain except `activeDomainIds`. Outbox items stay. */
-  async deleteFormerDomainData(activeDomainIds: string[]): Promise<void> {
-    const cachedScopes = new Set(
-      this.queryClient
-        .getQueryCache()
-        .getAll()
-        .map(({ queryKey }) => String(queryKey[0])),
-    );
-    const formerDomainIds = [...cachedScopes].filter(
-      (scope) => scope !== ACCOUNT_SCOPE && !activeDomainIds.includes(scope),
-    );
-    for (const domainId of formerDomainIds) {
-      await this.storage.removeEntries(getDomainKeyPrefix(domainId));
-      await this.files.removeDomainFiles(domainId);
-      this.queryClient.removeQueries({ queryKey: [domainId] });
-    }
-  }
-
-  /** Takes a domain out of the cached domain list, which closes it and deletes its data. */
-  removeDomainFromList(domainId: unknown): void {
-    this.queryClient.setQueryData<Schemas['Domain'][]>(DOMAINS_KEY, (domains) =>
-      domains?.filter((domain) => domain.id !== domainId),
-    );
-  }
-
-  private async cacheResponse(item: OutboxItem, response: unknown): Promise<void> {
-    if (item.resourceType !== PROFILE_RESOURCE) {
-      return applyResponseToCache(this.queryClient, item, response);
-    }
-    await this.queryClient.cancelQueries({ queryKey: PROFILE_KEY });
-    this.queryClient.setQueryData(PROFILE_KEY, response);
+  private async handleSentItem(item: OutboxItem, response: unknown): Promise<void> {
+    await this.cacheUpdater.cacheResponse(item, response);
+    await this.persister.flush();
+    await Promise.all(
+      item.localFiles.map(({ localKey }) => this.files.removeStagedFile(localKey)),
+    ).catch(logFailure);
   }
 
   private handleFailure(failure: Failure): void {
     this.connectivity.reportFailure(failure);
     if (failure.code === 'membership_required') {
-      this.removeDomainFromList(failure.details?.domainId);
+      removeDomainFromList(this.queryClient, failure.details?.domainId);
     }
   }
 }

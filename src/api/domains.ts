@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import type { OutboxItem } from '../offline/outbox-item';
 import type { Account } from './account';
+import { removeDomainFromList } from './former-domains';
 import { LIMITS } from './limits';
 import { fetchAllPages } from './lists';
-import { DOMAINS_KEY } from './query-keys';
+import { discardOutboxItems } from './outbox';
+import { DOMAINS_KEY, PROFILE_RESOURCE } from './query-keys';
 import { buildValueResult, POLL_INTERVAL_MS, type ValueResult } from './query-state';
 import { buildRequest, type ApiRequest, type Schemas } from './request';
 import { useAccount } from './scope';
@@ -58,17 +61,19 @@ export function regenerateInviteCode(account: Account, domainId: string): Promis
   );
 }
 
+/** The unsent writes that leaving the domain discards. Profile changes apply to every domain. */
+export function findDomainWrites({ outbox }: Account, domainId: string): OutboxItem[] {
+  return outbox
+    .getItems()
+    .filter((item) => item.domainId === domainId && item.resourceType !== PROFILE_RESOURCE);
+}
+
 export async function leaveDomain(account: Account, domainId: string): Promise<void> {
-  const { client, outbox, queryClient } = account;
+  const { client, queryClient } = account;
   await client.sendRequest(
     buildRequest('post', '/domains/{domainId}/leave', { path: { domainId } }),
   );
-  await outbox.discardItems(
-    outbox
-      .getItems()
-      .filter((item) => item.domainId === domainId)
-      .map((item) => item.id),
-  );
+  await discardOutboxItems(account, findDomainWrites(account, domainId));
   await queryClient.cancelQueries({ queryKey: DOMAINS_KEY });
-  account.removeDomainFromList(domainId);
+  removeDomainFromList(queryClient, domainId);
 }

@@ -6,12 +6,34 @@ import {
 import { useMemo } from 'react';
 import type { Identified } from '../offline/outbox-item';
 import { overlayPendingItems, type Synced } from '../offline/pending-overlay';
-import { buildListKey, matchesFields, type ListData, type Page } from '../offline/query-cache';
+import {
+  buildListKey,
+  getListRecords,
+  matchesFields,
+  type ListData,
+  type Page,
+} from '../offline/query-cache';
 import type { ApiClient } from './api-client';
-import { useResourceOutboxItems } from './outbox';
-import { buildValueResult, useScreenQueryOptions, type QueryState } from './query-state';
+import { useHasUnsentParent, useResourceOutboxItems } from './outbox';
+import {
+  buildValueResult,
+  POLL_INTERVAL_MS,
+  useScreenQueryOptions,
+  type QueryState,
+} from './query-state';
 import type { ApiRequest } from './request';
 import { useDomainScope, type DomainScope } from './scope';
+
+// Every reconnect prefetches, and a weak signal reconnects often.
+const PREFETCH_STALE_TIME_MS = 120_000;
+const PAGES_PER_POLL_INTERVAL = 4;
+
+/** The server would answer 404 for the children of a record that it doesn't have yet. */
+const UNSENT_PARENT_OPTIONS = {
+  enabled: false,
+  initialData: { pages: [{ items: [], nextCursor: null }], pageParams: [null] },
+  initialDataUpdatedAt: 0,
+};
 
 /** Options for a query that is not persisted and is dropped soon after its screen closes. */
 export const TRANSIENT_QUERY_OPTIONS = { meta: { isTransient: true }, gcTime: 60_000 };
@@ -74,7 +96,7 @@ function buildListQueryOptions<Item>(
   { account, domainId }: DomainScope,
   definition: ListDefinition<Item>,
 ): ListQueryOptions<Item> {
-  const { resourceType, request, isSearch, isLoadedWhole } = definition;
+  const { resourceType, request, includesRecord, isSearch, isLoadedWhole } = definition;
   return {
     queryKey: buildListKey(domainId, resourceType, definition),
     queryFn: async ({ pageParam }) =>
@@ -84,6 +106,7 @@ function buildListQueryOptions<Item>(
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     ...(isSearch && TRANSIENT_QUERY_OPTIONS),
+    meta: { includesRecord, isTransient: isSearch },
   };
 }
 
@@ -95,7 +118,7 @@ export async function prefetchList<Item>(
 ): Promise<void> {
   const { queryClient } = scope.account;
   const options = buildListQueryOptions(scope, definition);
-  await queryClient.prefetchInfiniteQuery(options);
+  await queryClient.prefetchInfiniteQuery({ ...options, staleTime: PREFETCH_STALE_TIME_MS });
 
   const pages = queryClient.getQueryData<ListData<Item>>(options.queryKey)?.pages ?? [];
   if (pages.length < pageCount && pages.at(-1)?.nextCursor) {
@@ -103,22 +126,38 @@ export async function prefetchList<Item>(
   }
 }
 
+/** The server's records of a list, as far as they are cached. */
+export function getCachedRecords<Item>(
+  { account, domainId }: DomainScope,
+  definition: ListDefinition<Item>,
+): Item[] {
+  const queryKey = buildListKey(domainId, definition.resourceType, definition);
+  return getListRecords(account.queryClient.getQueryData<ListData<Item>>(queryKey));
+}
+
+/** A refetch requests every loaded page, so a long list is polled less often. */
+function getPollIntervalMs(data: { pages: unknown[] } | undefined): number {
+  return POLL_INTERVAL_MS * Math.ceil((data?.pages.length ?? 1) / PAGES_PER_POLL_INTERVAL);
+}
+
 /** Reads a paged list with its unsent writes applied. `definition` must be memoized. */
 export function useList<Item extends Identified>(
   definition: ListDefinition<Item>,
 ): ListResult<Item> {
   const scope = useDomainScope();
+  const hasUnsentParent = useHasUnsentParent(definition.request);
   const query = useInfiniteQuery({
     ...buildListQueryOptions(scope, definition),
     ...useScreenQueryOptions(),
+    ...(hasUnsentParent && UNSENT_PARENT_OPTIONS),
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data),
   });
   const { data, ...queryState } = buildValueResult(query);
   const outboxItems = useResourceOutboxItems(definition.resourceType);
 
   const items = useMemo(() => {
     const { where, includesRecord = () => true, compareRecords } = definition;
-    const records = data?.pages.flatMap((page) => page.items) ?? [];
-    return overlayPendingItems(records, outboxItems)
+    return overlayPendingItems(getListRecords(data), outboxItems)
       .filter((record) => matchesFields(record, where) && includesRecord(record))
       .sort(compareRecords);
   }, [data, outboxItems, definition]);

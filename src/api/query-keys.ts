@@ -11,3 +11,15 @@ export const PROFILE_KEY: QueryKey = [ACCOUNT_SCOPE, PROFILE_RESOURCE];
 
 /** Members and teams, which no outbox write changes. */
 export const DIRECTORY_RESOURCE = 'directory';
+
+/** Whether every screen needs the query, so that it must never be evicted from storage. */
+export function isEssentialQuery([scope, resourceType]: QueryKey): boolean {
+  return scope === ACCOUNT_SCOPE || resourceType === DIRECTORY_RESOURCE;
+}
+
+export const DOMAIN_KEY_ROOT = 'domains/';
+
+/** The prefix for a domain's keys in `Account.storage`. They are deleted when the membership ends. */
+export function getDomainKeyPrefix(domainId: string): string {
+  return `${DOMAIN_KEY_ROOT}${domainId}/`;
+}

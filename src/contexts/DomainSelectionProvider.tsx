@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useDomains } from '../api/domains';
+import { deleteFormerDomainData } from '../api/former-domains';
 import { useAccount } from '../api/scope';
 import { useStartupResult } from '../hooks/useStartupResult';
 import { logFailure } from '../utils/app-error';
@@ -27,7 +28,10 @@ export function DomainSelectionProvider({ children }: PropsWithChildren): ReactE
 
   useEffect(() => {
     if (domains) {
-      account.deleteFormerDomainData(domains.map((domain) => domain.id)).catch(logFailure);
+      deleteFormerDomainData(
+        account,
+        domains.map((domain) => domain.id),
+      ).catch(logFailure);
     }
   }, [account, domains]);
 

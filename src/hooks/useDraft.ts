@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getDomainKeyPrefix } from '../api/account';
+import { getDomainKeyPrefix } from '../api/query-keys';
 import { useDomainScope } from '../api/scope';
 import { logFailure } from '../utils/app-error';
 

@@ -3,7 +3,7 @@ import type { LocalFile, Transfer } from './local-files';
 import type { Outbox } from './outbox';
 import type { HttpRequest, OutboxItem } from './outbox-item';
 
-type UploadFile = (domainId: string, file: LocalFile, transfer: Transfer) => Promise<string>;
+type UploadFile = (item: OutboxItem, file: LocalFile, transfer: Transfer) => Promise<string>;
 
 /** Replaces each local key in a request's body with the storage key of its upload. */
 function substituteStorageKeys(request: HttpRequest, localFiles: LocalFile[]): HttpRequest {
@@ -58,7 +58,7 @@ export class ItemUploader {
     });
     this.progressStore.setState({ localKey: file.localKey, fraction: 0 });
     try {
-      return await this.uploadFile(item.domainId, file, {
+      return await this.uploadFile(item, file, {
         signal: abortController.signal,
         onProgress: (transferredBytes) =>
           this.progressStore.setState({

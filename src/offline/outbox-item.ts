@@ -57,6 +57,8 @@ export interface OutboxItem {
   localFiles: LocalFile[];
   /** Earlier items that must succeed before this one is sent. */
   dependencyIds: string[];
+  /** Items whose changes this create includes. Any that outlive an interruption are deleted. */
+  supersededIds?: string[];
   state: 'pending' | 'rejected' | 'blocked';
   attempts: number;
   serverErrorCount: number;

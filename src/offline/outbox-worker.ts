@@ -15,7 +15,9 @@ export interface OutboxWorkerOptions {
   sendRequest: (request: HttpRequest) => Promise<unknown>;
   /** Runs before the item is removed, so that the record never disappears in between. */
   onItemSent: (item: OutboxItem, response: unknown) => Promise<void>;
-  onQueueDrained: () => void;
+  onItemRejected: (item: OutboxItem) => void;
+  /** Runs when sending stops, because nothing can be sent or a retry is scheduled. */
+  onIdle: () => void;
 }
 
 function isRejection({ status }: Failure): boolean {
@@ -69,13 +71,12 @@ export class OutboxWorker {
         await this.sendItem(item);
         this.failureCount = 0;
       }
-      this.options.onQueueDrained();
     } catch {
       // The item is still stored, and its Idempotency-Key makes a repeat safe.
       this.scheduleRetry();
-    } finally {
-      this.isSending = false;
     }
+    this.isSending = false;
+    this.options.onIdle();
   }
 
   /** Resolves when the item is applied or rejected, and throws when it must be retried. */
@@ -94,12 +95,13 @@ export class OutboxWorker {
     }
     if (!this.isStopped) {
       await onItemSent(item, response);
-      await outbox.completeItem(item.id);
+      await outbox.completeItem(item);
     }
   }
 
   private async recordFailure(item: OutboxItem, failure: Failure): Promise<void> {
-    if (this.isStopped) {
+    // The failure of an item that was discarded in flight must not delay the next one.
+    if (this.isStopped || !this.options.outbox.findItem(item.id)) {
       return;
     }
     await this.options.outbox.updateItem(item.id, {
@@ -111,6 +113,7 @@ export class OutboxWorker {
     if (!isRejection(failure)) {
       throw new AppError(failure);
     }
+    this.options.onItemRejected(item);
   }
 
   private scheduleRetry(): void {

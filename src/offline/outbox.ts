@@ -3,18 +3,23 @@ import { createStore } from 'zustand';
 import { createSerialQueue } from '../utils/serial-queue';
 import { findDependencyIds, findDependents, resolveBlockedStates } from './outbox-dependencies';
 import { findStalledCreate, type OutboxItem, type OutboxWrite } from './outbox-item';
+import { findRejectedEdits, omitOverwrittenFields } from './overwritten-edits';
 import type { ScopedStorage } from './scoped-storage';
 
 const KEY_PREFIX = 'outbox/';
 
+type ItemPosition = Pick<OutboxItem, 'id' | 'sequence' | 'supersededIds'>;
+
 function buildItem(
   write: OutboxWrite,
-  position: Pick<OutboxItem, 'id' | 'sequence' | 'dependencyIds'>,
+  position: ItemPosition,
+  dependencyIds: string[],
 ): OutboxItem {
   const { referencedIds, requiresEarlierWrites, supersededOps, ...fields } = write;
   return {
     ...fields,
     ...position,
+    dependencyIds,
     recordId: write.baseRecord.id,
     state: 'pending',
     attempts: 0,
@@ -47,7 +52,10 @@ export class Outbox {
 
   async restoreItems(): Promise<void> {
     const entries = await this.storage.readEntries<OutboxItem>(KEY_PREFIX);
-    this.publishItems(entries.map((entry) => entry.value));
+    const items = entries.map((entry) => entry.value);
+    const supersededIds = items.flatMap((item) => item.supersededIds ?? []);
+    await this.removeStoredItems(supersededIds);
+    this.publishItems(items.filter(({ id }) => !supersededIds.includes(id)));
   }
 
   /** Appends a write. Creating or deleting a record whose create has stalled replaces that item. */
@@ -60,7 +68,7 @@ export class Outbox {
       if (stalledCreate && write.effect === 'delete') {
         await this.deleteWithDependents([stalledCreate.id]);
       }
-      return this.appendWrite(write, randomUUID());
+      return this.saveWrite(write, { id: randomUUID(), sequence: this.getNextSequence() });
     });
   }
 
@@ -85,9 +93,15 @@ export class Outbox {
     });
   }
 
-  /** Removes an item that the server has applied. */
-  completeItem(itemId: string): Promise<void> {
-    return this.runSerially(() => this.deleteItem(itemId));
+  /** Removes an item that the server has applied. No retry of an earlier edit can undo it. */
+  completeItem(sentItem: OutboxItem): Promise<void> {
+    return this.runSerially(async () => {
+      for (const edit of findRejectedEdits(this.getItems(), sentItem)) {
+        const remainingEdit = omitOverwrittenFields(edit, sentItem);
+        await (remainingEdit ? this.saveItem(remainingEdit) : this.deleteItems([edit.id]));
+      }
+      await this.deleteItems([sentItem.id]);
+    });
   }
 
   /** Removes items that will not be sent, with the items that depend on them. */
@@ -98,22 +112,14 @@ export class Outbox {
   private async deleteWithDependents(itemIds: string[]): Promise<void> {
     const dependentIds = findDependents(this.getItems(), itemIds).map((item) => item.id);
     // Dependents go first, so that an interruption can't leave one unblocked.
-    for (const itemId of [...itemIds, ...dependentIds].reverse()) {
-      await this.deleteItem(itemId);
-    }
+    await this.deleteItems([...itemIds, ...dependentIds].reverse());
   }
 
-  private appendWrite(
-    write: OutboxWrite,
-    id: string,
-    sequence = this.getNextSequence(),
-  ): Promise<OutboxItem> {
+  private saveWrite(write: OutboxWrite, position: ItemPosition): Promise<OutboxItem> {
     const earlierItems = this.getItems().filter(
-      (item) => item.id !== id && item.sequence < sequence,
+      (item) => item.id !== position.id && item.sequence < position.sequence,
     );
-    return this.saveItem(
-      buildItem(write, { id, sequence, dependencyIds: findDependencyIds(earlierItems, write) }),
-    );
+    return this.saveItem(buildItem(write, position, findDependencyIds(earlierItems, write)));
   }
 
   /**
@@ -123,17 +129,20 @@ export class Outbox {
   private async replaceCreate(stalledCreate: OutboxItem, write: OutboxWrite): Promise<OutboxItem> {
     const sequence = this.getNextSequence();
     const dependents = findDependents(this.getItems(), [stalledCreate.id]);
+    const supersededIds = dependents
+      .filter(
+        ({ recordId, op }) =>
+          recordId === stalledCreate.recordId && write.supersededOps?.includes(op),
+      )
+      .map(({ id }) => id);
+
+    // In this order, an interruption after any step loses no write and reorders none.
     for (const [index, dependent] of [...dependents.entries()].reverse()) {
-      if (
-        dependent.recordId === stalledCreate.recordId &&
-        write.supersededOps?.includes(dependent.op)
-      ) {
-        await this.deleteItem(dependent.id);
-      } else {
-        await this.saveItem({ ...dependent, sequence: sequence + 1 + index });
-      }
+      await this.saveItem({ ...dependent, sequence: sequence + 1 + index });
     }
-    return this.appendWrite(write, stalledCreate.id, sequence);
+    const item = await this.saveWrite(write, { id: stalledCreate.id, sequence, supersededIds });
+    await this.deleteItems(supersededIds);
+    return item;
   }
 
   private getNextSequence(): number {
@@ -146,9 +155,16 @@ export class Outbox {
     return item;
   }
 
-  private async deleteItem(itemId: string): Promise<void> {
-    await this.storage.removeValue(KEY_PREFIX + itemId);
-    this.publishItems(this.getItems().filter(({ id }) => id !== itemId));
+  /** Publishes once, so that the worker doesn't start an item that is about to be deleted. */
+  private async deleteItems(itemIds: string[]): Promise<void> {
+    await this.removeStoredItems(itemIds);
+    this.publishItems(this.getItems().filter(({ id }) => !itemIds.includes(id)));
+  }
+
+  private async removeStoredItems(itemIds: string[]): Promise<void> {
+    for (const itemId of itemIds) {
+      await this.storage.removeValue(KEY_PREFIX + itemId);
+    }
   }
 
   private publishItems(items: OutboxItem[]): void {

@@ -27,6 +27,14 @@ export function buildRecordKey(domainId: string, resourceType: string, recordId:
   return [domainId, resourceType, 'record', recordId];
 }
 
+export function isListData(data: unknown): data is ListData<Identified> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
+}
+
+export function getListRecords<Item>(data: ListData<Item> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
 export function matchesFields(record: object, where: object = {}): boolean {
   return Object.entries(where).every(([field, value]) => Reflect.get(record, field) === value);
 }
@@ -43,7 +51,7 @@ function findInList<Item extends Identified>(
   data: ListData<Item> | undefined,
   recordId: string,
 ): Item | undefined {
-  return data?.pages.flatMap((page) => page.items).find((item) => item.id === recordId);
+  return getListRecords(data).find((item) => item.id === recordId);
 }
 
 /** Returns the most recently fetched copy of a record in any cached list. */
@@ -83,40 +91,60 @@ function isIdentified(response: unknown): response is Identified {
   return typeof response === 'object' && response !== null && 'id' in response;
 }
 
-async function cacheWrittenRecord(
+/** A list that was restored but not yet used has no `includesRecord`; its screen filters it. */
+function belongsInList({ queryKey, meta }: Query, record: Identified): boolean {
+  const [, , , where] = queryKey;
+  const includesRecord = meta?.includesRecord;
+  return (
+    matchesFields(record, where ?? {}) &&
+    (typeof includesRecord !== 'function' || includesRecord(record) === true)
+  );
+}
+
+function updateList(
   queryClient: QueryClient,
-  item: OutboxItem,
-  response: unknown,
-): Promise<void> {
+  query: Query,
+  recordId: string,
+  record: Identified | undefined,
+): void {
+  const data = queryClient.getQueryData<ListData<Identified>>(query.queryKey);
+  const listedRecord = record && belongsInList(query, record) ? record : undefined;
+  if (data && (listedRecord || findInList(data, recordId))) {
+    queryClient.setQueryData(query.queryKey, replaceInList(data, recordId, listedRecord), {
+      updatedAt: query.state.dataUpdatedAt,
+    });
+  }
+}
+
+function cacheWrittenRecord(queryClient: QueryClient, item: OutboxItem, response: unknown): void {
   const { domainId, resourceType } = item;
   const record = item.effect !== 'delete' && isIdentified(response) ? response : undefined;
   const recordId = record?.id ?? item.recordId;
+  const queryKey = buildRecordKey(domainId, resourceType, recordId);
 
-  // A fetch that started before the write would overwrite the response with older data.
-  await queryClient.cancelQueries({ queryKey: [domainId, resourceType] });
-
-  queryClient.setQueryData(buildRecordKey(domainId, resourceType, recordId), record ?? null);
-  for (const { queryKey, state } of findListQueries(queryClient, domainId, resourceType)) {
-    const [, , , where] = queryKey;
-    const listedRecord = record && matchesFields(record, where ?? {}) ? record : undefined;
-    queryClient.setQueryData<ListData<Identified>>(
-      queryKey,
-      (data) => data && replaceInList(data, recordId, listedRecord),
-      { updatedAt: state.dataUpdatedAt },
-    );
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, record ?? null);
+  for (const query of findListQueries(queryClient, domainId, resourceType)) {
+    const updateData = (): void => updateList(queryClient, query, recordId, record);
+    if (query.state.data === undefined && query.state.fetchStatus !== 'idle') {
+      // The first load may predate the write. `fetch` joins it; a failure stays in the query's state.
+      query.fetch().then(updateData, () => undefined);
+    } else {
+      updateData();
+    }
   }
 }
 
 /** Writes a sent item's response into the queries and cached lists of the records that it changed. */
-export async function applyResponseToCache(
+export function applyResponseToCache(
   queryClient: QueryClient,
   item: OutboxItem,
   response: unknown,
-): Promise<void> {
-  await cacheWrittenRecord(queryClient, item, response);
+): void {
+  cacheWrittenRecord(queryClient, item, response);
   const { relatedChange } = item;
   if (relatedChange && isIdentified(response)) {
     const relatedRecord: unknown = Reflect.get(response, relatedChange.responseField);
-    await cacheWrittenRecord(queryClient, buildRelatedItem(item, relatedChange), relatedRecord);
+    cacheWrittenRecord(queryClient, buildRelatedItem(item, relatedChange), relatedRecord);
   }
 }

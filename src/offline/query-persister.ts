@@ -1,12 +1,10 @@
 import type { Query, QueryCacheNotifyEvent, QueryClient, QueryKey } from '@tanstack/react-query';
 import { logFailure } from '../utils/app-error';
 import { createSerialQueue } from '../utils/serial-queue';
-import type { ListData } from './query-cache';
+import { fitQueryData } from './fit-query-data';
 import type { ScopedStorage } from './scoped-storage';
 
 const KEY_PREFIX = 'queries/';
-// Android reads at most 2 MB per key, and a character takes up to 3 bytes.
-const MAX_QUERY_CHARACTERS = 600_000;
 const MAX_TOTAL_CHARACTERS = 4_000_000;
 
 interface StoredQuery {
@@ -16,6 +14,7 @@ interface StoredQuery {
 }
 
 interface Entry {
+  queryKey: QueryKey;
   /** The cached value that was last saved, to skip a refetch that changed nothing. */
   data: unknown;
   characterCount: number;
@@ -23,26 +22,6 @@ interface Entry {
 
 function buildStorageKey({ queryKey, queryHash }: Query): string {
   return `${KEY_PREFIX}${String(queryKey[0])}/${queryHash}`;
-}
-
-function isListData(data: unknown): data is ListData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
-}
-
-/** Halves a list's pages until it fits in one storage key. Returns undefined if nothing fits. */
-function fitToStorageKey(data: unknown): Entry | undefined {
-  const characterCount = JSON.stringify(data).length;
-  if (characterCount <= MAX_QUERY_CHARACTERS) {
-    return { data, characterCount };
-  }
-  if (!isListData(data) || data.pages.length === 1) {
-    return undefined;
-  }
-  const pageCount = Math.floor(data.pages.length / 2);
-  return fitToStorageKey({
-    pages: data.pages.slice(0, pageCount),
-    pageParams: data.pageParams.slice(0, pageCount),
-  });
 }
 
 /** Mirrors the query cache in storage, one key per query, except queries with `meta.isTransient`. */
@@ -55,6 +34,7 @@ export class QueryPersister {
   constructor(
     private readonly queryClient: QueryClient,
     private readonly storage: ScopedStorage,
+    private readonly isEssential: (queryKey: QueryKey) => boolean,
   ) {}
 
   async start(): Promise<void> {
@@ -80,7 +60,7 @@ export class QueryPersister {
     storedEntries.sort((left, right) => left.value.updatedAt - right.value.updatedAt);
     for (const { key, value, characterCount } of storedEntries) {
       this.queryClient.setQueryData(value.queryKey, value.data, { updatedAt: value.updatedAt });
-      this.entries.set(key, { data: value.data, characterCount });
+      this.entries.set(key, { queryKey: value.queryKey, data: value.data, characterCount });
     }
     await this.queryClient.invalidateQueries({ refetchType: 'none' });
   }
@@ -116,20 +96,14 @@ export class QueryPersister {
     if (this.entries.get(key)?.data === state.data) {
       return this.markAsUsed(key);
     }
-    const fittedEntry = fitToStorageKey(state.data);
-    if (!fittedEntry) {
+    const data = fitQueryData(state.data);
+    if (data === undefined) {
       return this.removeEntry(key);
     }
-    const storedQuery: StoredQuery = {
-      queryKey,
-      data: fittedEntry.data,
-      updatedAt: state.dataUpdatedAt,
-    };
+    const storedQuery: StoredQuery = { queryKey, data, updatedAt: state.dataUpdatedAt };
     await this.storage.writeValue(key, storedQuery);
-    this.markAsUsed(key, {
-      data: state.data,
-      characterCount: fittedEntry.characterCount + key.length,
-    });
+    const characterCount = key.length + JSON.stringify(storedQuery).length;
+    this.markAsUsed(key, { queryKey, data: state.data, characterCount });
     await this.evictLeastRecentlyUsed();
   }
 
@@ -138,17 +112,27 @@ export class QueryPersister {
       (sum, entry) => sum + entry.characterCount,
       0,
     );
-    for (const [key, entry] of this.entries) {
+    for (const [key, { queryKey, characterCount }] of this.entries) {
       if (totalCharacterCount <= MAX_TOTAL_CHARACTERS) {
         return;
       }
-      totalCharacterCount -= entry.characterCount;
-      await this.removeEntry(key);
+      if (!this.isEssential(queryKey)) {
+        totalCharacterCount -= characterCount;
+        await this.removeEntry(key);
+        // This also bounds the memory of the cache, whose queries don't expire by age.
+        this.queryClient.removeQueries({
+          queryKey,
+          exact: true,
+          fetchStatus: 'idle',
+          predicate: (query) => query.getObserversCount() === 0,
+        });
+      }
     }
   }
 
   private async removeEntry(key: string): Promise<void> {
-    this.entries.delete(key);
-    await this.storage.removeValue(key);
+    if (this.entries.delete(key)) {
+      await this.storage.removeValue(key);
+    }
   }
 }

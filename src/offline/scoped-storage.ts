@@ -10,6 +10,8 @@ export interface StoredEntry<Value> {
 
 /** Versioned JSON values in AsyncStorage, under one key prefix. */
 export class ScopedStorage {
+  private isDestroyed = false;
+
   constructor(private readonly scope: string) {}
 
   async readValue<Value>(key: string): Promise<Value | undefined> {
@@ -30,7 +32,18 @@ export class ScopedStorage {
     );
   }
 
+  async listKeys(keyPrefix: string): Promise<string[]> {
+    const storageKeys = await this.findStorageKeys(keyPrefix);
+    return storageKeys.map((storageKey) => storageKey.slice(this.scope.length));
+  }
+
   async writeValue(key: string, value: unknown): Promise<void> {
+    if (this.isDestroyed) {
+      throw new AppError({
+        code: 'storage_failed',
+        message: `Cannot write key ${key}: the storage is destroyed`,
+      });
+    }
     try {
       await AsyncStorage.setItem(this.scope + key, encodeStoredValue(value));
     } catch (error) {
@@ -50,6 +63,12 @@ export class ScopedStorage {
     if (storageKeys.length > 0) {
       await AsyncStorage.multiRemove(storageKeys);
     }
+  }
+
+  /** Removes every entry and refuses later writes, which work in progress could still make. */
+  destroy(): Promise<void> {
+    this.isDestroyed = true;
+    return this.removeEntries('');
   }
 
   private async findStorageKeys(keyPrefix: string): Promise<string[]> {

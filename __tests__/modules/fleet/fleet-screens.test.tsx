@@ -18,7 +18,7 @@ async function openFleet({ vehicles = [buildVehicle()], bookings = [], routes, r
       ...routes,
     },
   });
-  await openTab(/^More/);
+  await openTab('More');
   await pressButton(/^Fleet/);
   return app;
 }

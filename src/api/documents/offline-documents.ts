@@ -1,7 +1,7 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { compareNames } from '../../utils/compare';
-import { getDomainKeyPrefix } from '../account';
 import type { FileInfo } from '../files/file-info';
+import { getDomainKeyPrefix } from '../query-keys';
 import { buildValueResult, type ValueResult } from '../query-state';
 import { useDomainScope, type DomainScope } from '../scope';
 

@@ -5,7 +5,7 @@ import { AppError, logFailure } from '../../utils/app-error';
 import type { ApiClient } from '../api-client';
 import { buildRequest } from '../request';
 import { isLocalFile, LOCAL_KEY_PREFIX, type FileInfo, type FileLocator } from './file-info';
-import { runTransfer } from './transfer';
+import { createLinkedController, runTransfer } from './transfer';
 
 type Root = 'documents' | 'cache';
 
@@ -13,7 +13,7 @@ type Root = 'documents' | 'cache';
 export class AccountFiles {
   /** An open form or viewer can still hold the local key of a file that has been uploaded. */
   private readonly storageKeysByLocalKey = new Map<string, string>();
-  private readonly offlineDownloadsByDirectory = new Map<string, AbortController>();
+  private readonly directoriesByDownload = new Map<AbortController, string>();
   private readonly accountPath: string;
 
   constructor(
@@ -107,40 +107,32 @@ export class AccountFiles {
     transfer: Transfer,
   ): Promise<string> {
     const directory = this.getCopyDirectory('cache', domainId, file.storageKey);
-    await this.client.runAuthorized((serverUrl, headers) =>
-      runTransfer(transfer, (timedTransfer) =>
-        this.fileStore.downloadFile(
-          { ...timedTransfer, url: serverUrl + path, headers },
-          directory,
-          file.name,
+    const download = createLinkedController(transfer.signal);
+    this.directoriesByDownload.set(download, directory);
+    try {
+      await this.client.runAuthorized((serverUrl, headers) =>
+        runTransfer({ ...transfer, signal: download.signal }, (timedTransfer) =>
+          this.fileStore.downloadFile(
+            { ...timedTransfer, url: serverUrl + path, headers },
+            directory,
+            file.name,
+          ),
         ),
-      ),
-    );
+      );
+    } finally {
+      this.directoriesByDownload.delete(download);
+    }
     return this.requireFileUri(directory);
   }
 
-  async saveOfflineCopy(
-    domainId: string,
-    file: FileLocator,
-    { signal, onProgress }: Transfer,
-  ): Promise<void> {
+  async saveOfflineCopy(domainId: string, file: FileLocator, transfer: Transfer): Promise<void> {
     const directory = this.getCopyDirectory('documents', domainId, file.storageKey);
-    const abortController = new AbortController();
-    signal?.addEventListener('abort', () => abortController.abort());
-    this.offlineDownloadsByDirectory.set(directory, abortController);
-    try {
-      if (!(await this.fileStore.findFileUri(directory))) {
-        const uri = await this.loadFile(domainId, file, {
-          signal: abortController.signal,
-          onProgress,
-        });
-        await this.fileStore.copyFile(uri, directory, file.name);
-        await this.fileStore.removeDirectory(
-          this.getCopyDirectory('cache', domainId, file.storageKey),
-        );
-      }
-    } finally {
-      this.offlineDownloadsByDirectory.delete(directory);
+    if (!(await this.fileStore.findFileUri(directory))) {
+      const uri = await this.loadFile(domainId, file, transfer);
+      await this.fileStore.copyFile(uri, directory, file.name);
+      await this.fileStore.removeDirectory(
+        this.getCopyDirectory('cache', domainId, file.storageKey),
+      );
     }
   }
 
@@ -156,6 +148,14 @@ export class AccountFiles {
     return this.fileStore.removeDirectory(this.getUploadDirectory(localKey));
   }
 
+  /** The domains that have files on the phone. An id can occur more than once. */
+  async listDomainIds(): Promise<string[]> {
+    return [
+      ...(await this.fileStore.listSubdirectories(`documents/${this.accountPath}/domains`)),
+      ...(await this.fileStore.listSubdirectories(`cache/${this.accountPath}/domains`)),
+    ];
+  }
+
   removeDomainFiles(domainId: string): Promise<void> {
     return this.removeFromRoots(`${this.accountPath}/domains/${domainId}`);
   }
@@ -166,9 +166,9 @@ export class AccountFiles {
 
   private async removeFromRoots(path: string): Promise<void> {
     // A download that completed later would create its directory again.
-    for (const [directory, abortController] of this.offlineDownloadsByDirectory) {
-      if (directory.startsWith(`documents/${path}/`)) {
-        abortController.abort();
+    for (const [download, directory] of this.directoriesByDownload) {
+      if (directory.startsWith(`cache/${path}/`)) {
+        download.abort();
       }
     }
     await this.fileStore.removeDirectory(`documents/${path}`);

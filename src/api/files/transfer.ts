@@ -2,6 +2,16 @@ import type { Transfer } from '../../offline/local-files';
 import { AppError } from '../../utils/app-error';
 import { REQUEST_TIMEOUT_MS } from '../http-client';
 
+/** Creates a controller that also aborts when `signal` does. */
+export function createLinkedController(signal: AbortSignal | undefined): AbortController {
+  const abortController = new AbortController();
+  signal?.addEventListener('abort', () => abortController.abort());
+  if (signal?.aborted) {
+    abortController.abort();
+  }
+  return abortController;
+}
+
 /** Runs an upload or download, and aborts it after REQUEST_TIMEOUT_MS without progress. */
 export async function runTransfer<Result>(
   { signal, onProgress }: Transfer,

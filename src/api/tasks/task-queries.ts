@@ -2,7 +2,13 @@ import { useMemo } from 'react';
 import { compareStrings } from '../../utils/compare';
 import { matchesSearchText } from '../../utils/text';
 import { defineCommentList, type Comment } from '../comments';
-import { prefetchList, useList, type ListDefinition, type ListResult } from '../lists';
+import {
+  getCachedRecords,
+  prefetchList,
+  useList,
+  type ListDefinition,
+  type ListResult,
+} from '../lists';
 import { useRecord, type RecordResult } from '../records';
 import { buildRequest, type Schemas } from '../request';
 import { useDomainScope, type DomainScope } from '../scope';
@@ -24,6 +30,7 @@ export interface TaskListOptions {
 }
 
 const OWN_TASK_PAGE_COUNT = 4;
+const PREFETCHED_THREAD_COUNT = 20;
 
 // Sorts after every ISO instant.
 const NO_DUE_DATE = '9999';
@@ -115,22 +122,21 @@ export function useTask(taskId: string): RecordResult<Task> {
   );
 }
 
-export function useTaskComments(taskId: string): ListResult<Comment> {
-  const { domainId } = useDomainScope();
-  return useList(
-    useMemo(
-      () =>
-        defineCommentList(
-          taskId,
-          buildRequest('get', '/domains/{domainId}/tasks/{taskId}/comments', {
-            path: { domainId, taskId },
-          }),
-        ),
-      [domainId, taskId],
-    ),
+function defineTaskComments(domainId: string, taskId: string): ListDefinition<Comment> {
+  return defineCommentList(
+    taskId,
+    buildRequest('get', '/domains/{domainId}/tasks/{taskId}/comments', {
+      path: { domainId, taskId },
+    }),
   );
 }
 
+export function useTaskComments(taskId: string): ListResult<Comment> {
+  const { domainId } = useDomainScope();
+  return useList(useMemo(() => defineTaskComments(domainId, taskId), [domainId, taskId]));
+}
+
+/** Caches the task lists, and the comments of the user's own tasks that are due first. */
 export async function prefetchTasks(scope: DomainScope): Promise<void> {
   await Promise.all(
     TASK_FILTERS.map((filter) =>
@@ -140,5 +146,11 @@ export async function prefetchTasks(scope: DomainScope): Promise<void> {
         filter === 'mine' ? OWN_TASK_PAGE_COUNT : 1,
       ),
     ),
+  );
+  await Promise.all(
+    getCachedRecords(scope, defineTaskList(scope, { filter: 'mine' }))
+      .filter((task) => task.commentCount > 0)
+      .slice(0, PREFETCHED_THREAD_COUNT)
+      .map((task) => prefetchList(scope, defineTaskComments(scope.domainId, task.id))),
   );
 }

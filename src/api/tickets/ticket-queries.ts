@@ -1,9 +1,14 @@
 import { useMemo } from 'react';
-import { buildListKey, type ListData } from '../../offline/query-cache';
 import { compareStrings } from '../../utils/compare';
 import { matchesSearchText } from '../../utils/text';
 import { defineCommentList } from '../comments';
-import { prefetchList, useList, type ListDefinition, type ListResult } from '../lists';
+import {
+  getCachedRecords,
+  prefetchList,
+  useList,
+  type ListDefinition,
+  type ListResult,
+} from '../lists';
 import { useRecord, type RecordResult } from '../records';
 import { buildRequest, type Schemas } from '../request';
 import { useDomainScope, type DomainScope } from '../scope';
@@ -103,10 +108,7 @@ export function useTicketThread(ticketId: string): ListResult<TicketComment> {
 }
 
 function getCachedTicketIds(scope: DomainScope, filter: TicketFilter): string[] {
-  const queryKey = buildListKey(scope.domainId, 'ticket', defineTicketList(scope, { filter }));
-  const [firstPage] =
-    scope.account.queryClient.getQueryData<ListData<Ticket>>(queryKey)?.pages ?? [];
-  return firstPage?.items.map((ticket) => ticket.id) ?? [];
+  return getCachedRecords(scope, defineTicketList(scope, { filter })).map((ticket) => ticket.id);
 }
 
 /** Caches the inbox's lists, and the threads of the user's own and the newest open tickets. */

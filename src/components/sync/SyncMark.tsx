@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SyncState } from '../../offline/pending-overlay';
 import { IconCaption } from '../IconCaption';
+import { PendingMark } from './PendingMark';
 
 /** The pending or rejected mark in a row's caption. */
 export function SyncMark({ state }: { state: SyncState | undefined }): ReactElement | null {
@@ -10,7 +11,7 @@ export function SyncMark({ state }: { state: SyncState | undefined }): ReactElem
     return null;
   }
   return state === 'pending' ? (
-    <IconCaption icon="cloud-upload-outline" text={t('sync.pending')} />
+    <PendingMark />
   ) : (
     <IconCaption icon="alert-circle" color="danger" text={t('sync.rejected')} />
   );

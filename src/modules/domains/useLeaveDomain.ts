@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { leaveDomain, type Domain } from '../../api/domains';
+import { findDomainWrites, leaveDomain, type Domain } from '../../api/domains';
 import { useAccount } from '../../api/scope';
 import { useDeviceServices } from '../../device/device-services';
 import { showToast } from '../../hooks/toast';
@@ -14,7 +14,7 @@ export function useLeaveDomain(): (domain: Domain) => Promise<void> {
   const { showConfirmation } = useDeviceServices();
 
   return async ({ id, name }) => {
-    const count = account.outbox.getItems().filter((item) => item.domainId === id).length;
+    const count = findDomainWrites(account, id).length;
     const message =
       count > 0
         ? `${t('domains.leaveUnsent', { count })} ${t('domains.leaveMessage')}`

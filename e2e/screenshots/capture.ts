@@ -1,11 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '../support/fixtures';
 
-const VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-];
-const LAYOUT_DELAY_MS = 350;
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+const LAYOUT_DELAY_MS = 300;
+const HIDDEN_TOAST_STYLE = '[data-testid="toastAnimatedContainer"] { visibility: hidden }';
 
 const createDemoLogin = (email) => ({ email, password: 'worklane-demo' });
 
@@ -21,6 +20,7 @@ async function findSeriousViolations(page) {
   // These two rules concern keyboard focus in a browser, which phones don't have.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
     .analyze();
   return violations
@@ -28,15 +28,38 @@ async function findSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Saves the current screen in both themes at both widths, and checks it with axe. */
-export async function captureScreen({ page }, name) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: `screenshots/${colorScheme}-${viewport.width}/${name}.png` });
-    }
-  }
+async function setViewport(page, viewport) {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // The first frame delivers the media query's event, and the second paints the new theme.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+/**
+ * Saves the current screen in both themes at both widths, and checks it with axe. A toast is
+ * hidden unless `hasToast` is set, since it usually belongs to an earlier step.
+ */
+export async function captureScreen({ page }, name, { hasToast = false } = {}) {
+  const saveScreenshot = (directoryName) =>
+    page.screenshot({
+      path: `screenshots/${directoryName}/${name}.png`,
+      style: hasToast ? undefined : HIDDEN_TOAST_STYLE,
+    });
+
+  await setViewport(page, SMALL_VIEWPORT);
+  await saveScreenshot('light-320');
+  await setColorScheme(page, 'dark');
+  await saveScreenshot('dark-320');
+  await setViewport(page, REGULAR_VIEWPORT);
+  await saveScreenshot('dark-390');
+  await setColorScheme(page, 'light');
+  await saveScreenshot('light-390');
   expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
 }

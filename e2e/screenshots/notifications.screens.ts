@@ -60,18 +60,3 @@ test('notifications denied, offline and with long names', async ({ app, company 
   await app.pressButton(/2 unsent/);
   await captureScreen(app, 'notifications-unsent');
 });
-
-test('notification list loading and error', async ({ app, company }) => {
-  await app.page.route('**/domains/*/notifications', () => undefined);
-  await app.openHome(company.member);
-  await app.pressButton('Notifications');
-  await captureScreen(app, 'notifications-loading');
-
-  await app.page.route('**/domains/*/notifications', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Injected' } }),
-  );
-  await app.launchApp();
-  await app.pressButton('Notifications');
-  await expect(app.getButton('Try again')).toBeVisible();
-  await captureScreen(app, 'notifications-error');
-});

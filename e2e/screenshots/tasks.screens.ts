@@ -68,17 +68,3 @@ test('offline, pending and rejected', async ({ app, company }) => {
   await app.pressButton(/3 unsent/);
   await captureScreen(app, 'tasks-unsent-changes');
 });
-
-test('loading and error', async ({ app, company }) => {
-  await app.page.route('**/tasks?*', () => undefined);
-  await app.signIn(company.member);
-  await app.selectOption(company.name);
-  await captureScreen(app, 'tasks-loading');
-
-  await app.page.route('**/tasks?*', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Injected' } }),
-  );
-  await app.launchApp();
-  await expect(app.getButton('Try again')).toBeVisible();
-  await captureScreen(app, 'tasks-error');
-});

@@ -21,13 +21,15 @@ function ToastMessage({ message, isError, action }: ToastContent): ReactElement 
 
   return (
     <View role="status" style={styles.toast}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'warningIndicator' : 'successIndicator'}
-      />
-      <Text weight="medium" color="onToast" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'warningIndicator' : 'successIndicator'}
+        />
+        <Text weight="medium" color="onToast" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Touchable onPress={handleActionPress} style={styles.action}>
           <Text weight="bold" color="toastAction">
@@ -51,7 +53,7 @@ export function ToastHost(): ReactElement {
     <Toast
       config={TOAST_CONFIG}
       type="message"
-      position="bottom"
+      topOffset={insets.top + spacing.xs}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );
@@ -62,11 +64,21 @@ const useStyles = createStyles((colors) => ({
     maxWidth: '92%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.headerFill,
     backgroundColor: colors.toast,
+    // Only the action takes taps. The rest lets them through to the screen.
+    pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1, paddingVertical: 14 },
-  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.lg },
+  content: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.xl },
 }));

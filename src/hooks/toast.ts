@@ -15,7 +15,9 @@ export interface ToastContent {
 export function showToast(content: ToastContent): void {
   const visibilityTime =
     content.action || content.isError ? EXTENDED_DURATION_MS : VISIBLE_DURATION_MS;
-  Toast.show({ type: 'message', props: content, visibilityTime });
+  // Over the header, a toast covers no content. One with an action stays within the thumb's reach.
+  const position = content.action ? 'bottom' : 'top';
+  Toast.show({ type: 'message', props: content, position, visibilityTime });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 

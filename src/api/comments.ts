@@ -1,7 +1,10 @@
 import { randomUUID } from 'expo-crypto';
+import type { OutboxItem } from '../offline/outbox-item';
 import { compareStrings } from '../utils/compare';
 import type { Page } from '../offline/query-cache';
+import type { Account } from './account';
 import type { ListDefinition } from './lists';
+import { retryOutboxItem } from './outbox';
 import type { ApiRequest, Schemas } from './request';
 import type { DomainScope } from './scope';
 import type { Write } from './writes';
@@ -48,4 +51,16 @@ export function buildCommentCreate(
     referencedIds: [parentId],
     request: buildCreateRequest({ id, body }),
   };
+}
+
+/** Replaces the text of a rejected comment or ticket message, and queues it again. */
+export async function resendComment(
+  account: Account,
+  item: OutboxItem,
+  body: string,
+): Promise<void> {
+  const baseRecord = { ...item.baseRecord, body };
+  const payload = { ...item.payload, data: Object.assign({}, item.payload.data, { body }) };
+  await account.outbox.updateItem(item.id, { title: body, baseRecord, payload });
+  await retryOutboxItem(account, item);
 }

@@ -7,6 +7,7 @@ import type { Synced } from '../../offline/pending-overlay';
 import { spacing } from '../../theme';
 import { MemberAvatar } from '../MemberAvatar';
 import { SyncMark } from '../sync/SyncMark';
+import { SyncNotice } from '../sync/SyncNotice';
 import { Text } from '../Text';
 
 export function CommentRow({ comment }: { comment: Synced<Comment> }): ReactElement {
@@ -20,9 +21,10 @@ export function CommentRow({ comment }: { comment: Synced<Comment> }): ReactElem
           <Text variant="caption" color="textMuted">
             {formatTimestamp(comment.createdAt)}
           </Text>
-          <SyncMark state={comment.syncState} />
+          {comment.syncState === 'pending' && <SyncMark state="pending" />}
         </View>
         <Text selectable>{comment.body}</Text>
+        {comment.syncState === 'rejected' && <SyncNotice recordId={comment.id} />}
       </View>
     </View>
   );

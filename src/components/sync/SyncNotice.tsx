@@ -15,10 +15,8 @@ export function SyncNotice({ recordId }: { recordId: string }): ReactElement | n
   const isOnline = useIsOnline();
   const items = useRecordOutboxItems(recordId);
   const stalledItem = items.find((item) => item.state !== 'pending');
-  // An edit on its first attempt gets no notice, which would shift the layout on every tap.
-  const isDelayed = items.some(
-    (item) => !isOnline || item.attempts > 0 || item.effect === 'create',
-  );
+  // A write on its first attempt gets no notice, which would shift the layout for a moment.
+  const isDelayed = items.some((item) => !isOnline || item.attempts > 0);
 
   if (stalledItem) {
     const reason =

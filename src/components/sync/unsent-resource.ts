@@ -1,4 +1,5 @@
 import type { NavigationProp } from '@react-navigation/native';
+import { t } from 'i18next';
 import type { Account } from '../../api/account';
 import type { OutboxItem } from '../../offline/outbox-item';
 import type { Action } from '../Button';
@@ -17,3 +18,8 @@ export interface UnsentResource extends IconTileProps {
 }
 
 export type UnsentResources = Record<string, UnsentResource>;
+
+/** The "Edit" action that reopens a create in its form. Other writes have none. */
+export function buildEditAction(item: OutboxItem, onPress: () => void): Action | undefined {
+  return item.effect === 'create' ? { label: t('common.edit'), onPress } : undefined;
+}

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { useDomainSelection } from '../../contexts/domain';
 import { useNow } from '../../hooks/useNow';
 import { needsAttention, type OutboxItem } from '../../offline/outbox-item';
+import { CommentResolution } from './components/CommentResolution';
 import { ItemResolution } from './components/ItemResolution';
 import { buildItemCaption } from './describe-item';
 
@@ -36,6 +37,7 @@ export function UnsentChangesScreen({ resources }: { resources: UnsentResources 
   function renderItem(item: OutboxItem): ReactElement {
     const { icon, tone, getRecoveryAction } = resources[item.resourceType] ?? DEFAULT_RESOURCE;
     const isInCurrentDomain = item.domainId === currentDomain?.id;
+    const isRejectedComment = item.resourceType === 'comment' && item.state === 'rejected';
     const otherDomain = isInCurrentDomain
       ? undefined
       : domains?.find((domain) => domain.id === item.domainId);
@@ -47,7 +49,8 @@ export function UnsentChangesScreen({ resources }: { resources: UnsentResources 
           leading={<IconTile icon={icon} tone={needsAttention(item) ? 'danger' : tone} />}
           trailing={isWaiting(item) && <Icon name="time-outline" />}
         />
-        {!isWaiting(item) && (
+        {isRejectedComment && <CommentResolution key={item.id} item={item} />}
+        {!isRejectedComment && !isWaiting(item) && (
           <ItemResolution
             item={item}
             recoveryAction={

@@ -33,5 +33,5 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flexGrow: 1, minWidth: '30%' },
-  content: { padding: spacing.md },
+  content: { padding: spacing.md, paddingRight: spacing.sm },
 });

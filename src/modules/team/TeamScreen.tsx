@@ -6,9 +6,11 @@ import { CardList } from '../../components/lists/CardList';
 import { Screen } from '../../components/screen/Screen';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
+import { useCurrentDomain } from '../../contexts/domain';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { formatNumber } from '../../i18n/format-numbers';
 import { spacing } from '../../theme';
+import { compareNames } from '../../utils/compare';
 import { CompletionChart } from './components/CompletionChart';
 import { MemberStatsRow } from './components/MemberStatsRow';
 import { TeamPicker } from './components/TeamPicker';
@@ -35,17 +37,24 @@ function TeamOverview({ totals, weeks }: TeamStats): ReactElement {
 
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation();
+  const { canAdminister } = useCurrentDomain().permissions;
   const [teamId, setTeamId] = useState<string | null>(null);
   const statsQuery = useTeamStats(teamId ?? undefined);
   const stats = statsQuery.data;
   const viewableTeamIds = useLastDefined(stats?.viewableTeamIds) ?? [];
-  const members = stats?.members.map((member) => ({ ...member, id: member.userId })) ?? [];
+  const members = (stats?.members ?? [])
+    .map((member) => ({ ...member, id: member.userId }))
+    .sort(
+      (left, right) =>
+        right.overdueTaskCount - left.overdueTaskCount ||
+        compareNames(left.displayName, right.displayName),
+    );
 
   return (
     <Screen
       title={t('team.title')}
       headerRight={
-        viewableTeamIds.length > 0 && (
+        (canAdminister || viewableTeamIds.length > 0) && (
           <TeamPicker viewableTeamIds={viewableTeamIds} teamId={teamId} onChange={setTeamId} />
         )
       }

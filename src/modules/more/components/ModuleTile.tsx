@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Action } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile, type IconTileProps } from '../../../components/IconTile';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsWindowNarrow } from '../../../hooks/useIsWindowNarrow';
 import { spacing } from '../../../theme';
 
-// Below this width, at the user's text size, the longest label doesn't fit in half a row.
-const MIN_TWO_COLUMN_WIDTH = 345;
-
-interface ModuleTileProps extends Action, IconTileProps {
+export interface ModuleTileProps extends Action, IconTileProps {
   summary: string;
+  isFullWidth?: boolean;
 }
 
 export function ModuleTile({
   label,
   summary,
+  isFullWidth,
   onPress,
   ...iconProps
 }: ModuleTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_TWO_COLUMN_WIDTH) {
+  const isWindowNarrow = useIsWindowNarrow();
+  if (isFullWidth || isWindowNarrow) {
     return (
       <Card style={styles.row}>
         <ListRow

@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import type { Option } from '../../../components/sheets/OptionList';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { Text } from '../../../components/Text';
 import { useCurrentDomain, useDirectory } from '../../../contexts/domain';
 import { spacing } from '../../../theme';
+
+const MAX_WIDTH = 190;
 
 interface TeamPickerProps {
   viewableTeamIds: string[];
@@ -29,6 +32,13 @@ export function TeamPicker({ viewableTeamIds, teamId, onChange }: TeamPickerProp
   const selectedOption =
     options.find(({ value }) => value === teamId) ?? options[0] ?? combinedOption;
 
+  if (options.length === 1) {
+    return (
+      <Text variant="label" color="textMuted" numberOfLines={1} style={styles.label}>
+        {selectedOption.label}
+      </Text>
+    );
+  }
   return (
     <View style={styles.picker}>
       <Chip
@@ -51,5 +61,6 @@ export function TeamPicker({ viewableTeamIds, teamId, onChange }: TeamPickerProp
 }
 
 const styles = StyleSheet.create({
-  picker: { maxWidth: 190, paddingRight: spacing.sm },
+  label: { maxWidth: MAX_WIDTH, paddingHorizontal: spacing.md },
+  picker: { maxWidth: MAX_WIDTH, paddingRight: spacing.sm },
 });

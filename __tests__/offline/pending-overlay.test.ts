@@ -14,6 +14,17 @@ it('sets only the patched fields', () => {
   ]);
 });
 
+it("replaces only the element with the patch's key", () => {
+  const jon = { userId: 'jon', response: 'declined' };
+  const element = { userId: 'maya', response: 'accepted' };
+  const event = { ...RECORD, attendees: [jon, { userId: 'maya', response: 'pending' }] };
+  const item = buildOutboxItem({
+    elementPatch: { field: 'attendees', keyField: 'userId', element },
+  });
+
+  expect(overlayPendingItems([event], [item])[0].attendees).toEqual([jon, element]);
+});
+
 it('lists a create once when the server already has it', () => {
   expect(overlayPendingItems([RECORD], [buildOutboxItem({ effect: 'create' })])).toHaveLength(1);
 });

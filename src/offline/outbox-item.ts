@@ -17,7 +17,9 @@ export interface HttpRequest {
 
 export interface ElementPatch {
   field: string;
-  element: Identified;
+  /** The field that identifies an element. By default, `id`. */
+  keyField?: string;
+  element: object;
   isRemoved?: boolean;
 }
 

@@ -10,14 +10,15 @@ const patchedRecordsByItem = new WeakMap<OutboxItem, WeakMap<Identified, Synced<
 
 function applyElementPatch(
   record: Identified,
-  { field, element, isRemoved }: ElementPatch,
+  { field, keyField = 'id', element, isRemoved }: ElementPatch,
 ): object {
-  const elements: Identified[] = Reflect.get(record, field);
-  const elementsById = new Map([...elements, element].map((entry) => [entry.id, entry]));
+  const getKey = (entry: object): string => Reflect.get(entry, keyField);
+  const elements: object[] = Reflect.get(record, field);
+  const elementsByKey = new Map([...elements, element].map((entry) => [getKey(entry), entry]));
   if (isRemoved) {
-    elementsById.delete(element.id);
+    elementsByKey.delete(getKey(element));
   }
-  return { [field]: [...elementsById.values()] };
+  return { [field]: [...elementsByKey.values()] };
 }
 
 function applyPatch(

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage } from '../../factories/accounts';
 import { buildEvent } from '../../factories/events';
+import { buildBooking } from '../../factories/fleet';
 import { buildTask } from '../../factories/tasks';
 import { respondWithError } from '../../support/fake-api';
 import { setFakeLocale } from '../../support/fake-locale';
@@ -8,15 +9,14 @@ import { openTab, pressButton, pressControl, renderApp, setOnline } from '../../
 import { openCalendar } from './open-calendar';
 
 const DUE_TASK = buildTask({ dueAt: '2027-01-14T10:00:00.000Z' });
-const BOOKING = {
+const BOOKING = buildBooking({
   id: 'booking-1',
-  vehicleId: 'van-1',
   vehiclePlate: 'NF21 KLM',
   userId: 'maya',
   status: 'reserved',
   startAt: '2027-01-14T08:00:00.000Z',
   endAt: '2027-01-14T11:00:00.000Z',
-};
+});
 
 it.each([
   ['de-DE', 7, 2],
@@ -43,6 +43,15 @@ it("lists only the selected day's events", async () => {
   expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
 });
 
+it("counts every row of the day's agenda", async () => {
+  await openCalendar({
+    events: [buildEvent()],
+    routes: { 'GET /domains/*/tasks': buildPage([DUE_TASK]) },
+  });
+
+  expect(screen.getByText('2 planned')).toBeOnTheScreen();
+});
+
 it('returns to the current month with Today', async () => {
   await openCalendar();
   await pressButton('Next month');
@@ -66,14 +75,14 @@ it('opens a due task from the second page of tasks', async () => {
   expect(screen.getByRole('heading', { name: 'Inspect boiler' })).toBeOnTheScreen();
 });
 
-it("opens a booking's vehicle", async () => {
+it('opens a booking', async () => {
   const { api } = await openCalendar({
     routes: { 'GET /domains/*/bookings': buildPage([BOOKING]) },
   });
 
   await pressButton(/^NF21 KLM.*Vehicle booking$/);
 
-  expect(api.getRequests('GET /domains/*/vehicles/van-1')).toHaveLength(1);
+  expect(api.getRequests('GET /domains/*/bookings/booking-1')).toHaveLength(1);
 });
 
 it('shows prefetched events and bookings when it is first opened offline', async () => {

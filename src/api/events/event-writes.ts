@@ -86,11 +86,7 @@ export function buildEventResponse(
     effect: 'update',
     title: event.title,
     record: event,
-    patch: {
-      attendees: event.attendees.map((attendee) =>
-        attendee.userId === userId ? { userId, response } : attendee,
-      ),
-    },
+    elementPatch: { field: 'attendees', keyField: 'userId', element: { userId, response } },
     request: buildRequest('put', '/domains/{domainId}/events/{eventId}/response', {
       path: getEventPath(event),
       body: { response, expectedStartAt: event.startAt, expectedEndAt: event.endAt },

@@ -9,12 +9,24 @@ export interface TextFieldProps
   label: string;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
+  /** For one line of text that can be long: the field grows instead of scrolling sideways. */
+  isWrapping?: boolean;
   trailing?: ReactNode;
+}
+
+function buildWrappingProps({ submitBehavior, onChangeText }: InputProps): InputProps {
+  return {
+    multiline: true,
+    submitBehavior: submitBehavior ?? 'blurAndSubmit',
+    // Pasted text can hold line breaks.
+    onChangeText: (text) => onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+  };
 }
 
 export function TextField({
   label,
   isLabelHidden,
+  isWrapping,
   hint,
   error,
   trailing,
@@ -30,6 +42,7 @@ export function TextField({
         <Input
           aria-label={label}
           {...inputProps}
+          {...(isWrapping && buildWrappingProps(inputProps))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline]}

@@ -16,6 +16,7 @@ export const calendar = {
     booking_one: '1 booking',
     booking_other: '{{count}} bookings',
   },
+  plannedCount: '{{count, number}} planned',
   empty: {
     title: 'Nothing planned',
     message: 'Your events, due tasks and vehicle bookings appear here.',

@@ -3,12 +3,13 @@ import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/screen/TabScreen';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
 import { useNow } from '../../hooks/useNow';
 import { formatDate, formatIsoDate, parseDate } from '../../i18n/format-dates';
 import { spacing } from '../../theme';
@@ -19,12 +20,11 @@ import { getDefaultStartAt } from './event-form';
 import { useCalendarEntries } from './useCalendarEntries';
 
 const VIEWS = ['month', 'day'] as const;
-const MIN_WIDTH_FOR_FULL_MONTH_NAME = 360;
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const monthFormat = useIsWindowNarrow() ? 'short' : 'long';
   const now = useNow();
   const [view, setView] = useState<(typeof VIEWS)[number]>('month');
   // Undefined follows today, also past midnight.
@@ -34,7 +34,6 @@ export function CalendarScreen(): ReactElement {
 
   const selectDay = (day: Date): void => setSelectedDate(formatIsoDate(day));
   const addPeriods = view === 'month' ? addMonths : addWeeks;
-  const monthFormat = width / fontScale < MIN_WIDTH_FOR_FULL_MONTH_NAME ? 'short' : 'long';
 
   return (
     <TabScreen

@@ -16,8 +16,6 @@ export type EntryKind = (typeof ENTRY_KINDS)[number];
 export interface CalendarEntry {
   id: string;
   kind: EntryKind;
-  /** The event, task or vehicle that a tap opens. */
-  targetId: string;
   title: string;
   caption: string;
   tone: Tone;
@@ -49,7 +47,6 @@ export function buildEventEntry(event: Synced<CalendarEvent>, userId: string): C
   return {
     id: event.id,
     kind: 'event',
-    targetId: event.id,
     title: event.title,
     caption: joinCaption(
       event.location,
@@ -69,7 +66,6 @@ export function buildTaskEntry(task: Synced<Task>, dueAt: string, now: Date): Ca
   return {
     id: task.id,
     kind: 'task',
-    targetId: task.id,
     title: task.title,
     caption: isOverdue ? t('calendar.taskOverdue') : t('calendar.taskDue'),
     tone: isOverdue ? 'danger' : 'info',
@@ -84,7 +80,6 @@ export function buildBookingEntry(booking: Synced<Booking>): CalendarEntry {
   return {
     id: booking.id,
     kind: 'booking',
-    targetId: booking.vehicleId,
     title: booking.vehiclePlate,
     caption: joinCaption(t('calendar.booking'), isUnconfirmed && t('calendar.bookingUnconfirmed')),
     tone: 'success',

@@ -20,7 +20,7 @@ export function EntryButton({
 }: EntryProps & ComponentProps<typeof Touchable>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { kind, targetId, response, syncState } = entry;
+  const { id, kind, response, syncState } = entry;
   const label = joinCaption(
     entry.title,
     formatEntryTimes(entry, day).join(' '),
@@ -32,11 +32,11 @@ export function EntryButton({
   function handlePress(): void {
     switch (kind) {
       case 'event':
-        return navigation.navigate('EventDetail', { eventId: targetId });
+        return navigation.navigate('EventDetail', { eventId: id });
       case 'task':
-        return navigation.navigate('TaskDetail', { taskId: targetId });
+        return navigation.navigate('TaskDetail', { taskId: id });
       case 'booking':
-        return navigation.navigate('VehicleDetail', { vehicleId: targetId });
+        return navigation.navigate('BookingDetail', { bookingId: id });
     }
   }
 

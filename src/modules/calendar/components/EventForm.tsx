@@ -53,6 +53,7 @@ export function EventForm({ initialValues, event }: EventFormProps): ReactElemen
         {...form.getTextProps('title')}
         label={t('calendar.fields.title')}
         placeholder={t('calendar.titlePlaceholder')}
+        isWrapping
         autoFocus={initialValues.title === ''}
         returnKeyType="done"
       />
@@ -61,6 +62,7 @@ export function EventForm({ initialValues, event }: EventFormProps): ReactElemen
         {...form.getTextProps('location')}
         label={t('calendar.fields.location')}
         placeholder={t('calendar.locationPlaceholder')}
+        isWrapping
         returnKeyType="done"
       />
       <InvitationFields form={form} />

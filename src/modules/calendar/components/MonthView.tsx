@@ -9,7 +9,7 @@ import { QueryFallback } from '../../../components/states/QueryFallback';
 import { sizes, spacing } from '../../../theme';
 import { useCalendar } from '../calendar-context';
 import { selectDayEntries } from '../calendar-entries';
-import { formatEntryCounts, formatFullDay } from '../calendar-text';
+import { formatFullDay } from '../calendar-text';
 import { AgendaRow } from './AgendaRow';
 import { MonthGrid } from './MonthGrid';
 
@@ -18,21 +18,24 @@ export function MonthView(): ReactElement {
   const { t } = useTranslation();
   const { selectedDay, entries, query } = useCalendar();
   const dayEntries = selectDayEntries(entries, selectedDay);
-  const dayEvents = dayEntries.filter(({ kind }) => kind === 'event');
+  const entryCount = dayEntries.length;
 
   return (
     <ScrollContent onRefresh={query.refetch}>
       <MonthGrid />
-      <SectionHeader title={formatFullDay(selectedDay)} detail={formatEntryCounts(dayEvents)} />
+      <SectionHeader
+        title={formatFullDay(selectedDay)}
+        detail={entryCount > 0 ? t('calendar.plannedCount', { count: entryCount }) : undefined}
+      />
       <View style={styles.agenda}>
-        {dayEntries.length > 0 && (
+        {entryCount > 0 && (
           <Card>
             {dayEntries.map((entry) => (
               <AgendaRow key={entry.id} entry={entry} day={selectedDay} />
             ))}
           </Card>
         )}
-        {dayEntries.length === 0 && query.status === 'ready' && (
+        {entryCount === 0 && query.status === 'ready' && (
           <EmptyState
             isCompact
             icon="calendar-clear-outline"

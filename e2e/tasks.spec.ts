@@ -35,7 +35,7 @@ test('a task is taken, worked on, commented on and deleted', async ({ app, compa
   await app.selectOption('In progress');
   await app.pressButton('Add an item');
   await app.getField('Item').fill('Test the valve');
-  await app.pressButton('Add');
+  await app.pressButton('Done');
   await app.getByRole('checkbox', 'Test the valve').click();
   await app.getField('Add a comment').fill('Valve is fine');
   await app.pressButton('Send');

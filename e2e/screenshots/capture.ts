@@ -16,6 +16,12 @@ export const demoLogins = {
   nonMember: createDemoLogin('noor@newcomer.example'),
 };
 
+/** Closes the open sheet by tapping its backdrop. */
+export async function dismissSheet({ page }) {
+  await page.mouse.click(REGULAR_VIEWPORT.width / 2, 20);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 async function findSeriousViolations(page) {
   // These two rules concern keyboard focus in a browser, which phones don't have.
   const { violations } = await new AxeBuilder({ page })

@@ -29,6 +29,10 @@ test('search', async ({ app }) => {
   await expect(app.getByRole('heading', 'Tickets')).toBeVisible();
   await captureScreen(app, 'overview-search-results');
 
+  await app.page.getByRole('searchbox').fill('xylophone');
+  await expect(app.getText('No matches')).toBeVisible();
+  await captureScreen(app, 'overview-search-empty');
+
   await app.goOffline();
   await captureScreen(app, 'overview-search-offline');
 });
@@ -39,7 +43,14 @@ test('a new domain: team and export', async ({ app, company }) => {
   await expect(app.getText('Tasks completed')).toBeVisible();
   await captureScreen(app, 'overview-team-new');
 
+  await app.pressButton(new RegExp(`^${company.member.displayName}`));
+  await app.waitForContent();
+  await captureScreen(app, 'overview-member-tasks-empty');
+
   await app.pressButton('Back');
+  await app.pressButton('Back');
+  await captureScreen(app, 'overview-more-admin');
+
   await app.pressButton(/^Reimbursements/);
   await app.pressButton('Export as CSV');
   await captureScreen(app, 'overview-export');

@@ -45,6 +45,10 @@ const STATES = [
 ];
 
 async function openHomeInState(app, account, { handleRoute, isOffline = false }) {
+  // Without its timeout, an unanswered request stays in the loading state for the whole test.
+  await app.page.addInitScript(() =>
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined }),
+  );
   await app.page.route(MODULE_REQUESTS, handleRoute);
   await app.signIn(account);
   await app.page.getByRole('radio').click();

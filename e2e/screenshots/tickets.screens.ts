@@ -13,7 +13,7 @@ test('inbox and thread', async ({ app }) => {
   await app.openTab('Inbox');
   await captureScreen(app, 'tickets-open');
 
-  await app.pressButton('Search all tickets');
+  await app.pressButton('Find a ticket');
   await app.page.getByRole('searchbox').fill('#14');
   await expect(app.getButton(/^Oak Court Hotel/)).toBeVisible();
   await captureScreen(app, 'tickets-search');
@@ -83,4 +83,27 @@ test('pending and rejected replies, with long names', async ({ app, company }) =
   await app.goOnline();
   await expect(app.getButton('Review')).toBeVisible();
   await captureScreen(app, 'tickets-rejected');
+
+  await app.pressButton('Review');
+  await app.pressButton('Edit');
+  await captureScreen(app, 'tickets-rejected-edit');
+});
+
+test('linked work', async ({ app, company }) => {
+  const api = await company.connectAs(company.admin);
+  const ticket = await api.post('/tickets', LONG_TICKET);
+  await api.post('/tasks', { title: 'Order the valves', ticketId: ticket.id });
+  await app.openHome(company.manager);
+  await app.openTab('Inbox');
+  await app.pressButton(/^The Worshipful/);
+  await expect(app.getButton(/^Order the valves/)).toBeVisible();
+  await app.goOffline();
+  await app.runMenuAction('Schedule a visit');
+  await captureScreen(app, 'tickets-visit-form');
+
+  await app.pressButton('Create event');
+  await captureScreen(app, 'tickets-linked-work');
+
+  await app.pressButton(/^Order the valves/);
+  await captureScreen(app, 'tickets-linked-task');
 });

@@ -44,6 +44,18 @@ it('writes only the ticked checklist item', async () => {
   });
 });
 
+it('adds several checklist items from one sheet', async () => {
+  await openTask();
+  await pressButton('Add an item');
+
+  await fillField('Item', 'Drain the system');
+  await pressButton('Add another');
+  await fillField('Item', 'Refill it');
+  await pressButton('Done');
+
+  expect(screen.getAllByRole('checkbox', { name: /Drain the system|Refill it/ })).toHaveLength(2);
+});
+
 it("shows the server's value and the reason after a rejected edit", async () => {
   await openTask({}, { 'PATCH /domains/*/tasks/*': respondWithError(403, 'forbidden') });
 

@@ -23,6 +23,12 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it('keeps a pasted title on one line', async () => {
+  await fillNewTask('Order\r\nfilters');
+
+  expect(screen.getByLabelText('Title')).toHaveProp('value', 'Order filters');
+});
+
 it('shows a prompt refusal in the form', async () => {
   await fillNewTask('Order filters', {
     routes: { [CREATE_ROUTE]: respondWithError(403, 'forbidden') },

@@ -71,10 +71,10 @@ it('restores a completed task on Undo', async () => {
 
 it('sends one search request for several keystrokes', async () => {
   const { api } = await renderTasks([buildTask()]);
-  await pressButton('Filter tasks');
+  await pressButton('Find a task');
 
-  await fillField('Filter tasks', 'bo');
-  await fillField('Filter tasks', 'boiler');
+  await fillField('Find a task', 'bo');
+  await fillField('Find a task', 'boiler');
   await advanceTime(500);
 
   expect(api.getRequests(LIST_ROUTE).flatMap(({ query }) => query.q ?? [])).toEqual(['boiler']);
@@ -86,9 +86,9 @@ it('searches the saved list while offline', async () => {
     buildTask({ id: 'task-2', title: 'Visit school' }),
   ]);
   await setOnline(false);
-  await pressButton('Filter tasks');
+  await pressButton('Find a task');
 
-  await fillField('Filter tasks', 'CAFE');
+  await fillField('Find a task', 'CAFE');
   await advanceTime(500);
 
   expect(screen.getByText(/^Visit/)).toHaveTextContent('Visit café');

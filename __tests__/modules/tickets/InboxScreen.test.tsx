@@ -32,9 +32,9 @@ it('finds a resolved ticket by its number while offline', async () => {
     ],
   });
   await setOnline(false);
-  await pressButton('Search all tickets');
+  await pressButton('Find a ticket');
 
-  await fillField('Search all tickets', '#148');
+  await fillField('Find a ticket', '#148');
   await advanceTime(500);
 
   expect(screen.getByText(/^Oven/)).toHaveTextContent('Oven hood');

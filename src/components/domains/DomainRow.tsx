@@ -4,7 +4,7 @@ import type { Domain } from '../../api/domains';
 import { useUnreadCount } from '../../api/notifications/notification-reads';
 import { useDomainSelection } from '../../contexts/domain';
 import { Avatar } from '../Avatar';
-import { CheckMark } from '../CheckMark';
+import { Icon } from '../Icon';
 import { ListRow } from '../lists/ListRow';
 import { UnreadBadge } from '../notifications/UnreadBadge';
 
@@ -30,7 +30,7 @@ export function DomainRow({ domain, onPressCurrent, control }: DomainRowProps): 
       trailing={
         <>
           {unreadCount > 0 && <UnreadBadge count={unreadCount} />}
-          {isCurrent && <CheckMark isChecked />}
+          {isCurrent && <Icon name="checkmark" size={22} color="accent" />}
         </>
       }
       control={control}

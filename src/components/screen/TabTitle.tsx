@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
+import { Chip } from '../Chip';
 import { SearchField, type SearchFieldProps } from '../forms/SearchField';
-import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -51,12 +51,14 @@ export function TabTitle({ title, titleAction, search }: TabTitleProps): ReactEl
       </Text>
       {Boolean(titleAction) && <View style={styles.action}>{titleAction}</View>}
       {search && (
-        <IconButton
-          icon="filter"
-          color="onHeader"
-          label={search.label}
-          onPress={() => setIsSearching(true)}
-        />
+        <View style={[styles.action, styles.searchAction]}>
+          <Chip
+            placement="header"
+            icon="search-outline"
+            label={search.label}
+            onPress={() => setIsSearching(true)}
+          />
+        </View>
       )}
     </View>
   );
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   searchRow: { marginBottom: spacing.xs },
+  searchAction: { maxWidth: '60%' },
   main: { flex: 1 },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
 });

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, radius, spacing } from '../../theme';
 import { Button, type Action } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+
+// In a shorter window, the full padding would push the action out of view.
+const MIN_HEIGHT_FOR_FULL_PADDING = 750;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -22,8 +25,16 @@ export function EmptyState({
   isCompact,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowShort = height / fontScale < MIN_HEIGHT_FOR_FULL_PADDING;
   return (
-    <View style={[styles.container, isCompact && styles.compactContainer]}>
+    <View
+      style={[
+        styles.container,
+        isWindowShort && styles.shortContainer,
+        isCompact && styles.compactContainer,
+      ]}
+    >
       <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
         <Icon name={icon} size={isCompact ? 26 : 44} color="accent" />
       </View>
@@ -56,6 +67,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.accentTint,
   },
+  shortContainer: { paddingVertical: spacing.xl },
   compactContainer: { gap: spacing.xs, paddingVertical: spacing.lg },
   compactIconCircle: { width: 56, height: 56, marginBottom: spacing.sm },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },

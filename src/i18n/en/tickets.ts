@@ -3,7 +3,7 @@ export const tickets = {
   newTicket: 'New ticket',
   editDetails: 'Edit details',
   create: 'Create ticket',
-  searchLabel: 'Search all tickets',
+  searchLabel: 'Find a ticket',
   searchResults: 'In open and resolved tickets',
   number: '#{{number}}',
   filters: { open: 'Open', mine: 'Mine', unassigned: 'Unassigned', resolved: 'Resolved' },

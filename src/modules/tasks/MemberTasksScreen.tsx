@@ -17,7 +17,7 @@ export function MemberTasksScreen({
 }: StaticScreenProps<TaskRoutes['MemberTasks']>): ReactElement {
   const assigneeId = route.params.userId;
   const { t } = useTranslation();
-  const { getMemberName } = useDirectory();
+  const name = useDirectory().getMemberName(assigneeId);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('team');
   const lists = {
     team: useTasks({ filter: 'team', assigneeId }),
@@ -32,7 +32,7 @@ export function MemberTasksScreen({
 
   return (
     <Screen
-      title={getMemberName(assigneeId)}
+      title={name}
       subheader={
         <ChipGroup
           isScrollable
@@ -43,7 +43,16 @@ export function MemberTasksScreen({
         />
       }
     >
-      <TaskList key={filter} tasks={lists[filter]} filter={filter} assigneeId={assigneeId} />
+      <TaskList
+        key={filter}
+        tasks={lists[filter]}
+        filter={filter}
+        assigneeId={assigneeId}
+        emptyTexts={{
+          title: t(`tasks.empty.${filter}.title`),
+          message: t(`tasks.memberEmpty.${filter}`, { name }),
+        }}
+      />
     </Screen>
   );
 }

@@ -44,7 +44,16 @@ export function TasksScreen(): ReactElement {
         />
       }
     >
-      <TaskList key={filter} tasks={tasks} filter={filter} searchText={searchText} />
+      <TaskList
+        key={filter}
+        tasks={tasks}
+        filter={filter}
+        searchText={searchText}
+        emptyTexts={{
+          title: t(`tasks.empty.${filter}.title`),
+          message: t(`tasks.empty.${filter}.message`),
+        }}
+      />
     </TabScreen>
   );
 }

@@ -13,6 +13,10 @@ import {
 export type TaskFormValues = TaskInput & { description: string };
 export type TaskPrefill = Partial<Omit<TaskFormValues, 'id'>>;
 
+export function createChecklistTextSchema(): z.ZodString {
+  return createRequiredTextSchema(LIMITS.titleLength, t('tasks.checklist.textRequired'));
+}
+
 export function createTaskFormSchema(): z.ZodType<TaskInput, TaskFormValues> {
   const checklistItemSchema = z.object({
     id: z.string(),

@@ -20,13 +20,13 @@ export function NotificationRow({ notification }: { notification: Notification }
   const openRecord = useOpenRecord();
   const { id, domainId, type, title, actorId, recordType, readAt, createdAt } = notification;
   const isUnread = readAt === null;
+  const canOpenRecord = type !== 'event_cancelled';
 
   function handlePress(): void {
     if (isUnread) {
       void queueAction(buildMarkRead(domainId, id, title));
     }
-    // A cancelled event can no longer be opened.
-    if (type !== 'event_cancelled') {
+    if (canOpenRecord) {
       openRecord(notification);
     }
   }
@@ -47,7 +47,7 @@ export function NotificationRow({ notification }: { notification: Notification }
           )}
         </View>
       }
-      onPress={handlePress}
+      onPress={isUnread || canOpenRecord ? handlePress : undefined}
     />
   );
 }

@@ -11,7 +11,6 @@ import {
 } from '../../../api/tasks/task-writes';
 import { queueWrite } from '../../../api/writes';
 import { Card } from '../../../components/Card';
-import { createRequiredTextSchema } from '../../../components/forms/text-schemas';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
@@ -19,24 +18,27 @@ import { ActionMenu } from '../../../components/sheets/ActionMenu';
 import { TextPromptSheet } from '../../../components/sheets/TextPromptSheet';
 import { showUndoToast } from '../../../hooks/toast';
 import { useWrites } from '../../../hooks/useWrites';
+import { createChecklistTextSchema } from '../task-form';
+import { ChecklistAddSheet } from './ChecklistAddSheet';
 import { ChecklistRow } from './ChecklistRow';
 
 export function ChecklistSection({ task }: { task: Task }): ReactElement | null {
   const { t } = useTranslation();
   const scope = useDomainScope();
   const { queueAction } = useWrites();
-  const [prompt, setPrompt] = useState<{ item?: ChecklistItem }>();
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedItem, setEditedItem] = useState<ChecklistItem>();
   const { checklist } = task;
   const { canEdit } = task.permissions;
   if (checklist.length === 0 && !canEdit) {
     return null;
   }
 
-  function handlePromptSubmit(text: string): Promise<unknown> {
-    const write = prompt?.item
-      ? buildChecklistItemUpdate(task, prompt.item, { text })
-      : buildChecklistItemCreate(task, { id: randomUUID(), text, done: false });
-    return queueWrite(scope, write);
+  function handleAdd(text: string): Promise<boolean> {
+    if (checklist.length + 1 >= LIMITS.checklistItemCount) {
+      setIsAdding(false);
+    }
+    return queueAction(buildChecklistItemCreate(task, { id: randomUUID(), text, done: false }));
   }
 
   async function handleRemove(item: ChecklistItem): Promise<void> {
@@ -54,7 +56,7 @@ export function ChecklistSection({ task }: { task: Task }): ReactElement | null 
         placement="row"
         title={item.text}
         actions={[
-          { icon: 'pencil-outline', label: t('common.edit'), onPress: () => setPrompt({ item }) },
+          { icon: 'pencil-outline', label: t('common.edit'), onPress: () => setEditedItem(item) },
           {
             icon: 'trash-outline',
             label: t('common.remove'),
@@ -91,19 +93,22 @@ export function ChecklistSection({ task }: { task: Task }): ReactElement | null 
             title={t('tasks.checklist.add')}
             titleColor="accent"
             leading={<Icon name="add" size={22} color="accent" />}
-            onPress={() => setPrompt({})}
+            onPress={() => setIsAdding(true)}
           />
         )}
       </Card>
-      {prompt && (
+      {isAdding && <ChecklistAddSheet onAdd={handleAdd} onClose={() => setIsAdding(false)} />}
+      {editedItem && (
         <TextPromptSheet
-          title={prompt.item ? t('tasks.checklist.editTitle') : t('tasks.checklist.add')}
-          submitLabel={prompt.item ? t('common.save') : t('common.add')}
+          title={t('tasks.checklist.editTitle')}
+          submitLabel={t('common.save')}
           field={{ label: t('tasks.checklist.item') }}
-          initialText={prompt.item?.text}
-          schema={createRequiredTextSchema(LIMITS.titleLength, t('tasks.checklist.textRequired'))}
-          onSubmit={handlePromptSubmit}
-          onClose={() => setPrompt(undefined)}
+          initialText={editedItem.text}
+          schema={createChecklistTextSchema()}
+          onSubmit={(text) =>
+            queueWrite(scope, buildChecklistItemUpdate(task, editedItem, { text }))
+          }
+          onClose={() => setEditedItem(undefined)}
         />
       )}
     </>

@@ -47,6 +47,7 @@ export function TaskForm({ initialValues, task }: TaskFormProps): ReactElement {
         {...form.getTextProps('title')}
         label={t('tasks.fields.title')}
         placeholder={t('tasks.titlePlaceholder')}
+        isWrapping
         autoFocus={!task}
         returnKeyType="done"
       />

@@ -9,12 +9,18 @@ import { buildTaskSections } from '../task-sections';
 import { useToggleTask } from '../useToggleTask';
 import { TaskRow } from './TaskRow';
 
+interface TaskListProps extends TaskListOptions {
+  tasks: ListResult<Task>;
+  emptyTexts: { title: string; message: string };
+}
+
 export function TaskList({
   tasks,
   filter,
   assigneeId,
   searchText,
-}: TaskListOptions & { tasks: ListResult<Task> }): ReactElement {
+  emptyTexts,
+}: TaskListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -37,8 +43,7 @@ export function TaskList({
       searchText={searchText}
       empty={{
         icon: 'checkmark-circle-outline',
-        title: t(`tasks.empty.${filter}.title`),
-        message: t(`tasks.empty.${filter}.message`),
+        ...emptyTexts,
         action: hasEmptyAction ? createAction : undefined,
       }}
       floatingAction={createAction}

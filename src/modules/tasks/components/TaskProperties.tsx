@@ -14,10 +14,11 @@ import { MemberValueRow } from '../../../components/lists/MemberValueRow';
 import { ValueRow } from '../../../components/lists/ValueRow';
 import { buildAssigneeOptions } from '../../../components/sheets/member-options';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
+import { PRIORITY_TONES, STATUS_APPEARANCES } from '../../../components/task-appearance';
 import { useCurrentDomain, useDirectory } from '../../../contexts/domain';
 import { useNow } from '../../../hooks/useNow';
 import { formatDayAndTime } from '../../../i18n/format-dates';
-import { PRIORITY_TONES, STATUS_APPEARANCES } from '../../../components/task-appearance';
+import type { ColorName } from '../../../theme';
 import { DueDateSheet } from './DueDateSheet';
 
 type PropertyValues = Pick<Task, 'status' | 'assigneeId' | 'dueAt' | 'priority'>;
@@ -59,6 +60,13 @@ export function TaskProperties({ values, task, onChange }: TaskPropertiesProps):
     (member) => canAssignTasks || member.userId === userId,
   );
 
+  function getDueColor(): ColorName {
+    if (dueAt === null) {
+      return 'textMuted';
+    }
+    return task && isTaskOverdue({ ...task, dueAt }, now) ? 'danger' : 'text';
+  }
+
   return (
     <>
       <Card>
@@ -75,23 +83,13 @@ export function TaskProperties({ values, task, onChange }: TaskPropertiesProps):
           userId={assigneeId}
           onPress={getPressHandler('assigneeId')}
         />
-        {dueAt === null ? (
-          <ValueRow
-            icon="calendar-clear-outline"
-            label={t('tasks.fields.due')}
-            value={t('tasks.due.none')}
-            valueColor="textMuted"
-            onPress={getPressHandler('dueAt')}
-          />
-        ) : (
-          <ValueRow
-            icon="calendar-clear-outline"
-            label={t('tasks.fields.due')}
-            value={formatDayAndTime(dueAt, now)}
-            valueColor={task && isTaskOverdue({ ...task, dueAt }, now) ? 'danger' : 'text'}
-            onPress={getPressHandler('dueAt')}
-          />
-        )}
+        <ValueRow
+          icon="calendar-clear-outline"
+          label={t('tasks.fields.due')}
+          value={dueAt === null ? t('tasks.due.none') : formatDayAndTime(dueAt, now)}
+          valueColor={getDueColor()}
+          onPress={getPressHandler('dueAt')}
+        />
         <ValueRow
           icon="flag-outline"
           label={t('tasks.fields.priority')}

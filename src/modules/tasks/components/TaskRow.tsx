@@ -8,13 +8,13 @@ import { Checkbox } from '../../../components/Checkbox';
 import { IconCaption } from '../../../components/IconCaption';
 import { MemberAvatar } from '../../../components/MemberAvatar';
 import { SyncMark } from '../../../components/sync/SyncMark';
+import { PRIORITY_TONES } from '../../../components/task-appearance';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useDirectory } from '../../../contexts/domain';
 import type { Synced } from '../../../offline/pending-overlay';
 import { spacing } from '../../../theme';
 import { joinCaption } from '../../../utils/text';
-import { PRIORITY_TONES } from '../../../components/task-appearance';
 import { formatRowDueDate } from '../task-sections';
 import { SwipeAction } from './SwipeAction';
 

@@ -91,6 +91,7 @@ export function TicketForm({ ticket }: { ticket?: Ticket }): ReactElement {
         ref={subjectRef}
         label={t('tickets.fields.subject')}
         placeholder={t('tickets.form.subjectPlaceholder')}
+        isWrapping
         onSubmitEditing={() => messageRef.current?.focus()}
       />
       {isCreating && (

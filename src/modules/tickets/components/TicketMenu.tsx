@@ -10,6 +10,7 @@ import { buildMailUrl, openContactUrl } from '../../../hooks/contact-links';
 import { useWrites } from '../../../hooks/useWrites';
 import { joinCaption } from '../../../utils/text';
 import { buildMailSubject, parseCustomerContact } from '../customer-contact';
+import { buildVisitTitle } from '../linked-work';
 import { useChangeStatus } from '../useChangeStatus';
 
 export function TicketMenu({ ticket }: { ticket: Ticket }): ReactElement {
@@ -61,7 +62,7 @@ export function TicketMenu({ ticket }: { ticket: Ticket }): ReactElement {
         navigation.navigate('EventForm', {
           prefill: {
             ticketId: ticket.id,
-            title: t('tickets.linkedWork.visitTitle', { name: ticket.customerName }),
+            title: buildVisitTitle(ticket),
             location: ticket.customerName,
           },
         }),

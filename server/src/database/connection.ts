@@ -1,4 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import pg from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { OperatorError } from '../process.js';
 import { initializeModels } from './models/index.js';
@@ -33,12 +34,20 @@ export function createConnectionError(databaseUrl: string, cause: Error): Operat
   );
 }
 
+// Compiling a query takes PostgreSQL far longer than running any of this server's queries.
+async function disableJitCompilation(client: unknown): Promise<void> {
+  if (client instanceof pg.Client) {
+    await client.query('SET jit = off');
+  }
+}
+
 export async function connectDatabase(databaseUrl: string): Promise<void> {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
     define: { underscored: true },
     pool: { max: POOL_SIZE, acquire: ACQUIRE_TIMEOUT_MS },
     dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
+    hooks: { afterConnect: disableJitCompilation },
   });
   connection = { sequelize, databaseUrl };
   initializeModels(sequelize);

@@ -19,6 +19,9 @@ Sequelize.useCLS({
   set: (key: string, value: unknown) => transactionStorage.getStore()?.set(key, value),
 });
 
+// pg's own parser is three times slower, to support years and offsets that are never stored here.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
+
 interface Connection {
   sequelize: Sequelize;
   databaseUrl: string;

@@ -65,7 +65,7 @@ function createInputParser<Params, Query, Body>(
   definition: RouteDefinition<Params, Query, Body>,
 ): (request: Request) => RouteInput<Params, Query, Body> {
   const { params = z.unknown(), query = z.unknown(), body = z.unknown() } = definition;
-  const inputSchema = z.object({ params, query, body });
+  const inputSchema = z.compile(z.object({ params, query, body }));
   return (request) => {
     const result = inputSchema.safeParse({
       params: request.params,
@@ -85,8 +85,16 @@ function createInputParser<Params, Query, Body>(
   };
 }
 
-function serializeResult(definition: RouteDefinition, result: unknown): string | null {
-  return definition.response ? JSON.stringify(definition.response.parse(result)) : null;
+// Many routes share a response schema, so each one is compiled once, on first use.
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+function serializeResult({ response }: RouteDefinition, result: unknown): string | null {
+  if (!response) {
+    return null;
+  }
+  const schema = compiledSchemas.get(response) ?? z.compile(response);
+  compiledSchemas.set(response, schema);
+  return JSON.stringify(schema.parse(result));
 }
 
 function sendResponse(response: Response, status: number, responseBody: string | null): void {

@@ -10,13 +10,15 @@ export const createReviewersView = defineSqlMigration({
     FROM memberships AS person
     JOIN memberships AS reviewer
       ON reviewer.domain_id = person.domain_id AND reviewer.user_id <> person.user_id
+    -- A join reads the domain's teams once, where a subquery would read them for each person.
+    LEFT JOIN (
+      SELECT domain_id, user_id, array_agg(manager_id) AS manager_ids
+      FROM teams, unnest(manager_ids) AS manager_id, unnest(manager_ids || member_ids) AS user_id
+      WHERE manager_id <> user_id
+      GROUP BY domain_id, user_id
+    ) AS managed ON managed.domain_id = person.domain_id AND managed.user_id = person.user_id
     WHERE reviewer.active AND reviewer.role <> 'member' AND (
-      reviewer.role = 'admin'
-      OR (SELECT COALESCE(bool_or(reviewer.user_id = ANY(manager_ids)), true)
-          FROM teams
-          WHERE teams.domain_id = person.domain_id
-            AND (person.user_id = ANY(member_ids) OR person.user_id = ANY(manager_ids))
-            AND array_remove(manager_ids, person.user_id) <> '{}')
+      reviewer.role = 'admin' OR managed.manager_ids IS NULL OR reviewer.user_id = ANY(managed.manager_ids)
     );`,
   down: 'DROP VIEW reviewers',
 });

@@ -8,8 +8,9 @@ import type { ClaimResponse } from './claims.schemas.js';
 /** The claims, other than drafts, of the people whom the caller reviews. */
 export function buildRevieweeScope(membership: CallerMembership): WhereOptions<ClaimRow> {
   // EXISTS instead of IN: for a single claim, PostgreSQL then evaluates the view for one owner.
+  // IS TRUE prevents a join, which would sort every matching claim instead of stopping at a full page.
   const isReviewee = literal(
-    `EXISTS (SELECT FROM ${buildRevieweeIdsSql(membership)} AS reviewee WHERE reviewee.user_id = "Claim".user_id)`,
+    `EXISTS (SELECT FROM ${buildRevieweeIdsSql(membership)} AS reviewee WHERE reviewee.user_id = "Claim".user_id) IS TRUE`,
   );
   return { domainId: membership.domainId, status: { [Op.ne]: 'draft' }, [Op.and]: isReviewee };
 }

@@ -27,12 +27,28 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      // The share sheet's "Save Image" action needs this description.
+      NSPhotoLibraryAddUsageDescription: 'Worklane adds a photo to your library when you save it.',
+      NSLocalNetworkUsageDescription: 'Worklane connects to your company’s server on this network.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // The project template and libraries declare these for features that the app doesn't use.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

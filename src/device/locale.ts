@@ -2,6 +2,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6] as const;
 const MONDAY_INDEX = 1;
+const DEFAULT_LANGUAGE_TAG = 'en-GB';
+const LANGUAGE_SCRIPT_REGION_PATTERN = /^[a-z]{2,3}(-[A-Z][a-z]{3})?(-[A-Z]{2}|-\d{3})?\b/;
 
 export interface DeviceLocale {
   languageTag: string;
@@ -14,11 +16,21 @@ export interface DeviceLocale {
   groupingSeparator: string;
 }
 
-export function getDeviceLocale(): DeviceLocale {
+let cachedLocale: DeviceLocale | undefined;
+
+// Systems append variants and preferences to the tag, and Intl throws on a tag that it can't parse.
+function normalizeLanguageTag(languageTag: string): string {
+  return (
+    LANGUAGE_SCRIPT_REGION_PATTERN.exec(languageTag.replaceAll('_', '-'))?.[0] ??
+    DEFAULT_LANGUAGE_TAG
+  );
+}
+
+function readDeviceLocale(): DeviceLocale {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
   return {
-    languageTag: locale.languageTag,
+    languageTag: normalizeLanguageTag(locale.languageTag),
     timeZone: calendar.timeZone ?? 'UTC',
     is24HourClock: calendar.uses24hourClock ?? undefined,
     // expo-localization numbers weekdays from 1 (Sunday).
@@ -27,4 +39,18 @@ export function getDeviceLocale(): DeviceLocale {
     decimalSeparator: locale.decimalSeparator ?? '.',
     groupingSeparator: locale.digitGroupingSeparator ?? ',',
   };
+}
+
+/**
+ * Reading makes two synchronous native calls, and a list formats hundreds of values in one render.
+ * The result is cached until the current task ends, so it never outlives a change of the settings.
+ */
+export function getDeviceLocale(): DeviceLocale {
+  if (!cachedLocale) {
+    cachedLocale = readDeviceLocale();
+    void Promise.resolve().then(() => {
+      cachedLocale = undefined;
+    });
+  }
+  return cachedLocale;
 }

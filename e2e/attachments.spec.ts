@@ -1,3 +1,4 @@
+import { readImageMetadata, renderRotatedPhoto } from '../server/dev/photo-fixtures';
 import { buildPdfFile, downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 
@@ -26,4 +27,23 @@ test('a file attached to an offline task arrives intact after a restart', async 
     .toMatchObject({ items: [{ attachments: [{ name: file.name }] }] });
   const [task] = (await api.get('/tasks')).items;
   expect(await downloadFile(api, task.attachments[0].storageKey)).toEqual(file.buffer);
+});
+
+test('a rotated photo is uploaded upright, resized and without metadata', async ({
+  app,
+  company,
+}) => {
+  const api = await company.connectAs(company.member);
+  const photo = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await renderRotatedPhoto() };
+  const getMember = () => api.get(`/members/${company.member.userId}`);
+  await app.openHome(company.member);
+  await app.openModule('Settings');
+
+  await app.pressButton('Change profile photo');
+  await app.pickFiles('Choose from photos', [photo]);
+
+  await expect.poll(getMember).toMatchObject({ photoKey: expect.any(String) });
+  const metadata = await readImageMetadata(await downloadFile(api, (await getMember()).photoKey));
+  expect(metadata).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
+  expect(metadata.exif).toBeUndefined();
 });

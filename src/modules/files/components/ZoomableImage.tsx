@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,6 +11,8 @@ import Animated, {
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+// Android crashes when it draws a bitmap above 100 MiB, and a pixel takes four bytes.
+const MAX_FULL_RESOLUTION_PIXELS = 25_000_000;
 
 interface ZoomableImageProps {
   uri: string;
@@ -27,6 +29,7 @@ function clampOffset(offset: number, length: number, scale: number): number {
 
 export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): ReactElement {
   const { width, height } = useWindowDimensions();
+  const [isFullResolution, setIsFullResolution] = useState(false);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -56,11 +59,15 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[styles.image, transformStyle]}>
           <Image
+            accessible
             accessibilityLabel={label}
             source={{ uri }}
             contentFit="contain"
             cachePolicy="none"
-            allowDownscaling={false}
+            allowDownscaling={!isFullResolution}
+            onLoad={({ source }) =>
+              setIsFullResolution(source.width * source.height <= MAX_FULL_RESOLUTION_PIXELS)
+            }
             onError={onError}
             style={styles.image}
           />

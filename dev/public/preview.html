@@ -31,6 +31,14 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone's header shortens a long title. The web header leaves room for only one button. */
+      div:has(> h1[aria-level]) {
+        flex-shrink: 1;
+      }
+      div:has(> h1[aria-level]) + div,
+      div:has(+ div > h1[aria-level]) {
+        min-width: auto;
+      }
       dialog {
         width: min(320px, 86vw);
         padding: 0;

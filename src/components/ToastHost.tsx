@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastContent } from '../hooks/toast';
@@ -10,6 +11,8 @@ import { Touchable } from './Touchable';
 
 // Clears the tab bar and the floating button.
 const BOTTOM_OFFSET = 140;
+// Clears a footer on top of the keyboard.
+const KEYBOARD_OFFSET = 84;
 
 function ToastMessage({ message, isError, action }: ToastContent): ReactElement {
   const styles = useStyles();
@@ -48,18 +51,27 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomOffset = insets.bottom + BOTTOM_OFFSET;
+  // The library's own `avoidKeyboard` works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottom = Math.max(keyboardHeight + KEYBOARD_OFFSET - bottomOffset, 0);
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="message"
-      topOffset={insets.top + spacing.xs}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <View style={[styles.host, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="message"
+        topOffset={insets.top + spacing.xs}
+        avoidKeyboard={false}
+        bottomOffset={bottomOffset}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  host: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   toast: {
     maxWidth: '92%',
     flexDirection: 'row',

@@ -1,16 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's back button in place of the navigator while the component is mounted. */
 export function useBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+
+  // The newest subscription handles the press, so subscribing again would overtake a later sheet.
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
+      handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [onPress]);
+  }, []);
 }

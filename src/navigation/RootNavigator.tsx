@@ -26,7 +26,12 @@ export function RootNavigator(): ReactElement {
   return (
     <>
       {session && (
-        <View key={session.accountKey} aria-hidden={!isSignedIn} style={styles.account}>
+        <View
+          key={session.accountKey}
+          aria-hidden={!isSignedIn}
+          collapsable={false}
+          style={styles.account}
+        >
           <AccountProvider session={session}>
             <DomainSelectionProvider>
               <AccountNavigator />

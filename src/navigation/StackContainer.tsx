@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { SheetProvider } from '../components/sheets/SheetProvider';
 import { UnsentChangesScreen } from '../modules/unsent-changes/UnsentChangesScreen';
 import { fonts, typography, useTheme, type Theme } from '../theme';
 import { BackButton } from './BackButton';
@@ -43,7 +43,7 @@ export function StackContainer({ children }: PropsWithChildren): ReactElement {
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator
           screenOptions={SCREEN_OPTIONS}
           layout={({ children: screens, navigation }) => (
@@ -58,7 +58,7 @@ export function StackContainer({ children }: PropsWithChildren): ReactElement {
             {() => <UnsentChangesScreen resources={unsentResources} />}
           </Stack.Screen>
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

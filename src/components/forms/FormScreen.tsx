@@ -7,15 +7,14 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { useConfirmation } from '../../hooks/useConfirmation';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Screen, type ScreenProps } from '../screen/Screen';
 import { ScrollContent } from '../screen/ScrollContent';
 import { InvalidFieldsContext, measureFirstFieldOffset } from './invalid-fields';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import type { FormState } from './useForm';
 
 interface FormScreenProps extends Pick<ScreenProps, 'title' | 'headerRight'> {
@@ -33,21 +32,14 @@ export function FormScreen({
   children,
   ...screenProps
 }: PropsWithChildren<FormScreenProps>): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const scrollRef = useRef<ScrollView>(null);
   const fieldsRef = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<View>());
 
   usePreventRemove(form.isDirty && !form.isSubmitted, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('common.form.discardTitle'),
-      message: t('common.form.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.form.keepEditing'),
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard()) {
       navigation.dispatch(data.action);
     }
   });
@@ -74,7 +66,7 @@ export function FormScreen({
     </>
   );
   return (
-    <Screen {...screenProps} footer={footer}>
+    <Screen {...screenProps} footer={footer} hasScrollingInputs>
       <ScrollContent ref={scrollRef}>
         <View ref={fieldsRef} collapsable={false} style={styles.fields}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>

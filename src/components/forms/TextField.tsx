@@ -41,6 +41,7 @@ export function TextField({
       >
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           {...inputProps}
           {...(isWrapping && buildWrappingProps(inputProps))}
           onFocus={() => setIsFocused(true)}

@@ -1,5 +1,6 @@
 import { getIn, setIn, useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 import { describeError } from '../../i18n/describe-failure';
 
@@ -75,6 +76,20 @@ export function useForm<Values extends FormikValues, Output>({
       return true;
     },
   });
+
+  // Screen readers on phones don't announce a view with the role `alert` when it appears.
+  const announceFailure = useEffectEvent(() => {
+    const message =
+      submitError ?? getSchema(formik.values).safeParse(formik.values).error?.issues[0]?.message;
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  });
+  useEffect(() => {
+    if (failedSubmitCount > 0) {
+      announceFailure();
+    }
+  }, [failedSubmitCount]);
 
   async function submitForm(): Promise<void> {
     if (isLockedRef.current) {

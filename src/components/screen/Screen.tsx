@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { createStyles, spacing } from '../../theme';
 import { SyncBanner } from '../sync/SyncBanner';
+import { FooterOverlapContext } from './footer-context';
 import { useBottomInset } from './useBottomInset';
 
 export interface ScreenProps {
@@ -13,6 +20,11 @@ export interface ScreenProps {
   subheader?: ReactNode;
   /** Fixed content at the bottom, which stays above the keyboard. */
   footer?: ReactNode;
+  /**
+   * Set it when a ScrollContent holds text inputs: the focused one then scrolls clear of the keyboard
+   * and the footer. Otherwise the keyboard only shrinks the content.
+   */
+  hasScrollingInputs?: boolean;
 }
 
 /** The frame of a screen in the native stack. */
@@ -21,11 +33,14 @@ export function Screen({
   headerRight,
   subheader,
   footer,
+  hasScrollingInputs = false,
   children,
 }: PropsWithChildren<ScreenProps>): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerOverlap = hasScrollingInputs ? Math.max(footerHeight - bottomInset, 0) : null;
 
   useLayoutEffect(() => {
     navigation.setOptions({ title, headerRight: headerRight ? () => headerRight : undefined });
@@ -33,6 +48,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      enabled={!hasScrollingInputs}
       behavior="padding"
       automaticOffset
       keyboardVerticalOffset={-bottomInset}
@@ -40,10 +56,19 @@ export function Screen({
     >
       <View style={styles.subheader}>{subheader}</View>
       <SyncBanner />
-      <View style={styles.container}>{children}</View>
-      {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
-      )}
+      <View style={styles.container}>
+        <FooterOverlapContext value={footerOverlap}>{children}</FooterOverlapContext>
+      </View>
+      <KeyboardStickyView
+        testID="screen-footer"
+        enabled={hasScrollingInputs}
+        offset={{ opened: bottomInset }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {Boolean(footer) && (
+          <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        )}
+      </KeyboardStickyView>
     </KeyboardAvoidingView>
   );
 }

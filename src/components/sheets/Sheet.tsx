@@ -1,18 +1,26 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { t } from 'i18next';
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { createStyles, radius, spacing } from '../../theme';
 import { Button, type Action } from '../Button';
+import { useDiscardConfirmation } from '../forms/useDiscardConfirmation';
 import { Text } from '../Text';
+import { registerOpenSheet } from './open-sheets';
 import { IsInSheetContext } from './sheet-context';
+import { SheetBackdrop } from './SheetBackdrop';
 
 const ANIMATION_CONFIG = { duration: 220 };
 const TALL_SNAP_POINTS = ['90%'];
@@ -22,17 +30,20 @@ export interface SheetProps {
   onClose: () => void;
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+interface SheetFrameProps extends SheetProps {
+  isTall?: boolean;
+  /** The sheet has unsaved input: it can't be dragged shut, and asks before it closes. */
+  isDirty?: boolean;
+  action?: Action;
+}
+
+// VoiceOver ignores only the siblings of a modal view, and this view is a sibling of the screens.
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   return (
-    <BottomSheetBackdrop
-      {...props}
-      accessibilityLabel={t('common.close')}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.55}
-      style={[props.style, styles.backdrop]}
-    />
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
   );
 }
 
@@ -48,17 +59,23 @@ export function Sheet({
   title,
   onClose,
   isTall,
+  isDirty,
   action,
   children,
-}: PropsWithChildren<SheetProps & { isTall?: boolean; action?: Action }>): ReactElement {
+}: PropsWithChildren<SheetFrameProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  useBackButton(onClose);
+  const confirmDiscard = useDiscardConfirmation();
+
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // Without this, a sheet that is unmounted before its opening animation starts stays in the portal.
+    return () => modal?.dismiss();
   }, []);
 
   // onDismiss also fires after an unmounted sheet's exit animation, when another may be open.
@@ -67,6 +84,23 @@ export function Sheet({
       onClose();
     }
   }
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) {
+      handleDismiss();
+    }
+  }
+  useBackButton(requestClose);
+
+  // A ref keeps renderBackdrop stable, since a new function would remount the backdrop.
+  const requestCloseRef = useRef<typeof requestClose>(null);
+  useImperativeHandle(requestCloseRef, () => requestClose);
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} onPress={() => requestCloseRef.current?.()} />
+    ),
+    [],
+  );
 
   return (
     <BottomSheetModal
@@ -80,7 +114,9 @@ export function Sheet({
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!isDirty}
+      containerComponent={SheetContainer}
+      backdropComponent={renderBackdrop}
       handleComponent={SheetHandle}
       backgroundComponent={null}
       style={styles.sheet}
@@ -91,7 +127,7 @@ export function Sheet({
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.header}>
@@ -108,6 +144,7 @@ export function Sheet({
 }
 
 const useStyles = createStyles((colors) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
@@ -115,7 +152,6 @@ const useStyles = createStyles((colors) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  backdrop: { backgroundColor: colors.backdrop },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 import { Button } from '../Button';
 import { TextField, type TextFieldProps } from '../forms/TextField';
@@ -24,7 +25,8 @@ function TextPrompt({
   isDestructive,
   onSubmit,
   onClose,
-}: TextPromptProps): ReactElement {
+  onDirtyChange,
+}: TextPromptProps & { onDirtyChange: (isDirty: boolean) => void }): ReactElement {
   const form = useForm({
     initialValues: { text: initialText },
     schema: z.object({ text: schema }),
@@ -33,6 +35,8 @@ function TextPrompt({
       onClose();
     },
   });
+  useEffect(() => onDirtyChange(form.isDirty), [form.isDirty, onDirtyChange]);
+
   return (
     <>
       <TextField
@@ -56,10 +60,23 @@ function TextPrompt({
 export function TextPromptSheet({
   children,
   ...promptProps
-}: PropsWithChildren<TextPromptProps>): ReactElement {
+}: PropsWithChildren<TextPromptProps>): ReactElement | null {
+  const [isDirty, setIsDirty] = useState(false);
+  const [isKeyboardClosing, setIsKeyboardClosing] = useState(KeyboardController.isVisible);
+
+  // A sheet rises on the keyboard's show event, which Android omits when the keyboard stays open.
+  useEffect(() => {
+    if (isKeyboardClosing) {
+      void KeyboardController.dismiss().then(() => setIsKeyboardClosing(false));
+    }
+  }, [isKeyboardClosing]);
+
+  if (isKeyboardClosing) {
+    return null;
+  }
   return (
-    <Sheet title={promptProps.title} onClose={promptProps.onClose}>
-      <TextPrompt {...promptProps} />
+    <Sheet title={promptProps.title} isDirty={isDirty} onClose={promptProps.onClose}>
+      <TextPrompt {...promptProps} onDirtyChange={setIsDirty} />
       {children}
     </Sheet>
   );

@@ -56,6 +56,7 @@ export function ProcessDetail({ process, onRefresh }: ProcessDetailProps): React
     <Screen
       title={t('processes.detailTitle')}
       headerRight={<ProcessMenu process={process} onReassign={reassignAction.onPress} />}
+      hasScrollingInputs
       footer={
         <>
           <DecisionButtons process={process} />

@@ -1,15 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { ZoomableImage } from '../../../src/modules/files/components/ZoomableImage';
 
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 
-it.each([
-  [4000, 3000, false],
-  [8160, 6120, true],
-])('sets allowDownscaling for a %i×%i image to %s', (width, height, isDownscalingExpected) => {
+it('limits the decoded image to twice the size of the viewport', () => {
   render(<ZoomableImage uri="file:///site.jpg" label="site.jpg" onError={jest.fn()} />);
 
-  fireEvent(screen.getByLabelText('site.jpg'), 'load', { source: { width, height } });
-
-  expect(screen.getByLabelText('site.jpg')).toHaveProp('allowDownscaling', isDownscalingExpected);
+  const image = screen.getByLabelText('site.jpg');
+  expect(image).not.toHaveProp('allowDownscaling', false);
+  expect(image).toHaveStyle({ width: '200%', height: '200%' });
 });

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,8 +11,6 @@ import Animated, {
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
-// Android crashes when it draws a bitmap above 100 MiB, and a pixel takes four bytes.
-const MAX_FULL_RESOLUTION_PIXELS = 25_000_000;
 
 interface ZoomableImageProps {
   uri: string;
@@ -29,7 +27,6 @@ function clampOffset(offset: number, length: number, scale: number): number {
 
 export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const [isFullResolution, setIsFullResolution] = useState(false);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -57,17 +54,13 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[styles.image, transformStyle]}>
+        <Animated.View style={[styles.canvas, transformStyle]}>
           <Image
             accessible
             accessibilityLabel={label}
             source={{ uri }}
             contentFit="contain"
             cachePolicy="none"
-            allowDownscaling={!isFullResolution}
-            onLoad={({ source }) =>
-              setIsFullResolution(source.width * source.height <= MAX_FULL_RESOLUTION_PIXELS)
-            }
             onError={onError}
             style={styles.image}
           />
@@ -79,5 +72,8 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  image: { flex: 1, pointerEvents: 'none' },
+  canvas: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  // The image is decoded at its view's size, so a doubled view keeps detail for zooming. Decoding
+  // at full resolution instead crashes Android when the bitmap exceeds 100 MiB (26 megapixels).
+  image: { width: '200%', height: '200%', transform: [{ scale: 0.5 }] },
 });

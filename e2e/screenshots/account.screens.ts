@@ -21,6 +21,14 @@ test('sign-in and first domain', async ({ app }) => {
   await captureScreen(app, 'account-join');
 });
 
+test('expired session', async ({ app, company }) => {
+  await app.openHome(company.member);
+  await app.revokeSession();
+  await app.launchApp();
+  await expect(app.getField('Work e-mail')).toBeVisible();
+  await captureScreen(app, 'account-session-expired');
+});
+
 test('company server', async ({ app }) => {
   await app.launchApp();
   await app.pressButton('Use a company server');

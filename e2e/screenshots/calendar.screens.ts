@@ -56,6 +56,8 @@ test('calendar states', async ({ app, company }) => {
   await app.pressButton('Today');
   await app.pressButton('New event');
   await app.pressButton(/^Ends/);
+  await captureScreen(app, 'calendar-date-sheet');
+
   await app.pickDate(`${new Date().toLocaleDateString('en-CA')}T08:00`);
   await app.pressButton('Create event');
   await captureScreen(app, 'calendar-form-invalid');

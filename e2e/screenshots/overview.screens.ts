@@ -1,3 +1,4 @@
+import { createClaim } from '../support/claim-steps';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, demoLogins } from './capture';
 
@@ -18,6 +19,31 @@ test('More, approvals and team', async ({ app }) => {
   await app.pressButton(/^Jon Lindqvist/);
   await app.waitForContent();
   await captureScreen(app, 'overview-member-tasks');
+});
+
+test("an admin's team picker", async ({ app }) => {
+  await app.openHome(demoLogins.admin, 'Norfield');
+  await app.openModule('Team');
+  await app.pressButton('Everyone');
+  await captureScreen(app, 'overview-team-sheet');
+});
+
+test('the last approval, decided offline', async ({ app, company }) => {
+  const api = await company.connectAs(company.member);
+  const claim = await createClaim(api);
+  await api.post(`/claims/${claim.id}/submit`, {});
+  await app.openHome(company.manager);
+  await app.openModule('1 waiting');
+  await app.goOffline();
+  await app.pressButton('Approve');
+  await app.pressButton('Approve claim');
+  await expect(app.getText('Nothing to decide')).toBeVisible();
+  await captureScreen(app, 'overview-approvals-empty');
+
+  await app.pressButton(/1 unsent/);
+  await app.goOnline();
+  await expect(app.getText('Everything is sent')).toBeVisible();
+  await captureScreen(app, 'overview-unsent-empty');
 });
 
 test('search', async ({ app }) => {

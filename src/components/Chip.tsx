@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, sizes, toneColors, useTheme, type ColorName, type Tone } from '../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -41,6 +41,7 @@ interface ChipProps extends Action {
   icon?: IconName;
   trailingIcon?: IconName;
   count?: string;
+  onLayout?: ViewProps['onLayout'];
 }
 
 export function Chip({
@@ -54,6 +55,7 @@ export function Chip({
   icon,
   trailingIcon,
   count,
+  onLayout,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const placementColors = PLACEMENT_COLORS[placement][isSelected ? 'selected' : 'unselected'];
@@ -65,6 +67,7 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={count ? `${accessibilityLabel}, ${count}` : accessibilityLabel}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View

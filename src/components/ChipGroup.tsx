@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Chip, type ChipPlacement } from './Chip';
 import type { IconName } from './Icon';
+
+// Leaves enough of the previous chip in view to tap it.
+const SELECTED_CHIP_INSET = 64;
 
 export interface ChipOption<Value> {
   value: Value;
@@ -27,13 +30,23 @@ export function ChipGroup<Value extends string>({
   placement,
   isScrollable,
 }: ChipGroupProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef(new Map<Value, number>());
+
+  function handleSelect(newValue: Value): void {
+    const chipOffset = chipOffsetsRef.current.get(newValue) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(chipOffset - SELECTED_CHIP_INSET, 0) });
+    onChange(newValue);
+  }
+
   const chips = options.map(({ value: optionValue, ...chipProps }) => (
     <Chip
       key={optionValue}
       {...chipProps}
+      onLayout={({ nativeEvent }) => chipOffsetsRef.current.set(optionValue, nativeEvent.layout.x)}
       placement={placement}
       isSelected={optionValue === value}
-      onPress={() => onChange(optionValue)}
+      onPress={() => handleSelect(optionValue)}
     />
   ));
   if (!isScrollable) {
@@ -46,6 +59,7 @@ export function ChipGroup<Value extends string>({
   return (
     <View role="radiogroup">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -24,7 +24,11 @@ export function CommentRow({ comment }: { comment: Synced<Comment> }): ReactElem
           {comment.syncState === 'pending' && <SyncMark state="pending" />}
         </View>
         <Text selectable>{comment.body}</Text>
-        {comment.syncState === 'rejected' && <SyncNotice recordId={comment.id} />}
+        {comment.syncState === 'rejected' && (
+          <View style={styles.notice}>
+            <SyncNotice recordId={comment.id} />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -33,5 +37,6 @@ export function CommentRow({ comment }: { comment: Synced<Comment> }): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   content: { flex: 1, gap: 2 },
+  notice: { marginTop: spacing.xs },
   byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

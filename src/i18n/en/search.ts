@@ -18,6 +18,6 @@ export const search = {
   introTitle: 'Find anything',
   introMessage: 'Tasks, events, tickets, documents, processes, vehicles, claims and people.',
   offlineTitle: 'Search needs a connection',
-  offlineMessage: 'Your saved lists still work, and Tasks and Inbox can be filtered offline.',
+  offlineMessage: 'Your saved lists still work, and Tasks and Inbox can be searched offline.',
   limitReached: 'These are the first {{limit}} matches. Add a word to narrow them down.',
 };

@@ -9,6 +9,7 @@ import { readCompanyServerUrl } from '../../api/server-address';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
 import { useStartupResult } from '../../hooks/useStartupResult';
 import { createStyles, radius, spacing } from '../../theme';
 import { SignInForm } from './components/SignInForm';
@@ -21,6 +22,7 @@ export function SignInScreen({ onReady }: { onReady: () => void }): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWindowNarrow = useIsWindowNarrow();
   const storedServerUrl = useStartupResult(readCompanyServerUrl);
 
   // Neither the back button nor the keyboard may reach the covered screens.
@@ -40,7 +42,7 @@ export function SignInScreen({ onReady }: { onReady: () => void }): ReactElement
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <View style={styles.brand}>
+          <View style={[styles.brand, isWindowNarrow && styles.compactBrand]}>
             <Logo size={64} />
             <Text variant="display" color="onHeader" style={styles.appName}>
               {t('common.appName')}
@@ -62,6 +64,7 @@ const useStyles = createStyles((colors) => ({
   screen: { backgroundColor: colors.header },
   content: { flexGrow: 1 },
   brand: { paddingHorizontal: spacing.xl, paddingTop: spacing.xxl * 2, paddingBottom: 40 },
+  compactBrand: { paddingTop: spacing.xl, paddingBottom: spacing.xl },
   appName: { marginTop: spacing.lg, marginBottom: 6 },
   panel: {
     flexGrow: 1,

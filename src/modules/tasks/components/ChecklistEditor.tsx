@@ -36,6 +36,7 @@ export function ChecklistEditor({ form }: { form: Form<TaskFormValues> }): React
           key={item.id}
           isLabelHidden
           label={t('tasks.checklist.numberedItem', { number: index + 1 })}
+          placeholder={t('tasks.checklist.item')}
           value={item.text}
           error={form.getError(`checklist.${index}.text`)}
           autoFocus={item.text === ''}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useTicketEvents } from '../../../api/events/event-queries';
 import { useTicketTasks } from '../../../api/tasks/task-queries';
 import { Card } from '../../../components/Card';
@@ -8,6 +9,7 @@ import { STATUS_APPEARANCES } from '../../../components/task-appearance';
 import { useDirectory } from '../../../contexts/domain';
 import { useNow } from '../../../hooks/useNow';
 import { formatDay, formatDayAndTime } from '../../../i18n/format-dates';
+import { spacing } from '../../../theme';
 import { LinkedWorkRow } from './LinkedWorkRow';
 
 export function LinkedWorkSection({ ticketId }: { ticketId: string }): ReactElement | null {
@@ -23,7 +25,7 @@ export function LinkedWorkSection({ ticketId }: { ticketId: string }): ReactElem
   return (
     <>
       <SectionHeader title={t('tickets.linkedWork.title')} />
-      <Card>
+      <Card style={styles.card}>
         {tasks.map((task) => (
           <LinkedWorkRow
             key={task.id}
@@ -53,3 +55,7 @@ export function LinkedWorkSection({ ticketId }: { ticketId: string }): ReactElem
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.lg },
+});

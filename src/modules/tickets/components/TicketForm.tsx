@@ -87,6 +87,7 @@ export function TicketForm({ ticket }: { ticket?: Ticket }): ReactElement {
       />
       <TextField
         {...form.getTextProps('subject')}
+        returnKeyType="done"
         {...(isCreating && NEXT_KEY_PROPS)}
         ref={subjectRef}
         label={t('tickets.fields.subject')}

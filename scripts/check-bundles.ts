@@ -1,7 +1,8 @@
-// Fails if an exported phone bundle contains development code.
+// Fails if an exported phone bundle contains development code or exceeds the size limit.
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
+const MAX_SIZE_MEGABYTES = 7;
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/?(dev|server|e2e|__tests__)\/|node_modules\/react-native-web\//;
 
@@ -19,6 +20,11 @@ for (const platform of ['ios', 'android']) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
   }
   const sizeMegabytes = statSync(sourceMapPath.replace(/\.map$/, '')).size / 1_000_000;
+  if (sizeMegabytes > MAX_SIZE_MEGABYTES) {
+    throw new Error(
+      `The ${platform} bundle has ${sizeMegabytes.toFixed(2)} MB; the limit is ${MAX_SIZE_MEGABYTES} MB`,
+    );
+  }
   console.log(
     `${platform}: ${sizeMegabytes.toFixed(2)} MB, ${sources.length} modules, none from dev/`,
   );

@@ -47,6 +47,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }));
 
+// React's development build captures a stack for each element, and Jest's depth of 100 is slow.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(async () => {

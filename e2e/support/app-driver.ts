@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createStoredSession } from './api';
 
 /** Drives the preview as a user. Locators match only what is on the current screen. */
 export class AppDriver {
@@ -39,13 +40,13 @@ export class AppDriver {
     await this.submitSignIn(account);
   }
 
-  /** Launches the app, signs in and opens a domain: by default, the account's first. */
+  /** Launches the app already signed in to a domain: by default, the account's first. */
   async openHome(account, domainName = '') {
-    await this.signIn(account);
-    await this.page
-      .getByRole('radio', { name: new RegExp(domainName) })
-      .first()
-      .click();
+    const storedValues = await createStoredSession(account, domainName);
+    // Any page of the app's origin gives access to its storage.
+    await this.page.goto(`${process.env.E2E_API_URL}/health`);
+    await this.page.evaluate((values) => void Object.assign(localStorage, values), storedValues);
+    await this.launchApp();
     await expect(this.getByRole('heading', 'Tasks')).toBeVisible();
     await this.waitForContent();
   }

@@ -5,7 +5,7 @@ import { Document } from '../../src/database/models/document.js';
 import { Folder } from '../../src/database/models/folder.js';
 import { buildInheritedFields } from '../../src/modules/documents/folder-tree.js';
 import type { DemoCompany } from './company.js';
-import { getRelativeInstant } from './dates.js';
+import { getRelativeInstant, getWorkingInstant } from './dates.js';
 import { NORFIELD_LIBRARY, type DemoContents, type DemoDocument } from './document-library.js';
 import { seedFile } from './files.js';
 
@@ -20,7 +20,7 @@ async function seedDocument(
   for (const [index, uploader] of [owner, ...editors].entries()) {
     const version = index + 1;
     const versionDayOffset = dayOffset - (editors.length - index) * DAYS_BETWEEN_VERSIONS;
-    const createdAt = min([getRelativeInstant(versionDayOffset, '09:20'), new Date()]);
+    const createdAt = min([getRelativeInstant(versionDayOffset, '09:20'), getWorkingInstant(-20)]);
     const file = await seedFile(
       company,
       { recordType: 'document', recordId: id },

@@ -1,8 +1,10 @@
 import type { Command } from 'commander';
 import { runInTransaction, selectRows } from '../database/connection.js';
+import { Membership } from '../database/models/membership.js';
 import { Session } from '../database/models/session.js';
 import { User } from '../database/models/user.js';
 import { titleSchema } from '../http/schemas.js';
+import { reportStalledProcesses } from '../modules/processes/process-notifications.js';
 import { hashPassword } from '../modules/users/passwords.js';
 import { OperatorError } from '../process.js';
 import { runWithDatabase } from './database.js';
@@ -23,6 +25,15 @@ function updateAndEndSessions(
     await Session.destroy({ where: { userId: user.id } });
     return user;
   });
+}
+
+async function disableAccount(email: string): Promise<User> {
+  const user = await updateAndEndSessions(email, { disabledAt: new Date() });
+  const memberships = await Membership.findAll({ where: { userId: user.id, active: true } });
+  for (const { domainId } of memberships) {
+    await reportStalledProcesses(domainId, user.id);
+  }
+  return user;
 }
 
 function findDomainsWithoutEnabledAdmin(adminId: string): Promise<{ id: string; name: string }[]> {
@@ -56,7 +67,7 @@ async function setPassword({ email }: UserOptions): Promise<void> {
 
 async function disableUser({ email }: UserOptions): Promise<void> {
   const domains = await runWithDatabase(async () => {
-    const user = await updateAndEndSessions(email, { disabledAt: new Date() });
+    const user = await runInTransaction(() => disableAccount(email));
     return findDomainsWithoutEnabledAdmin(user.id);
   });
   console.log(`Disabled ${email} and ended their sessions`);

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createAccount, createMember } from '../factories/members.js';
+import { findNotificationTypes } from '../factories/notifications.js';
+import { createProcess } from '../factories/processes.js';
 import { runAdminCommand } from '../support/cli.js';
 import { createClient } from '../support/client.js';
 
@@ -70,6 +72,16 @@ describe('disable-user', () => {
     await runAdminCommand(['disable-user', '--email', user.email]);
 
     expect((await rootClient.get('/me')).status).toBe(401);
+  });
+
+  it('tells the admins of a process that waits for the user', async () => {
+    const admin = await createMember({ role: 'admin' });
+    const approver = await createMember({ domain: admin.domain });
+    await createProcess({ starter: admin, approvers: [approver] });
+
+    await runAdminCommand(['disable-user', '--email', approver.user.email]);
+
+    expect(await findNotificationTypes(admin)).toEqual(['process_approver_left']);
   });
 
   it('names a domain that it leaves without an admin', async () => {

@@ -74,8 +74,11 @@ it.each(overLimitCases)(
 it.each(operations)(
   '$operationId answers malformed input without a server error',
   async (operation) => {
+    // Any other operation can remove a record, or change its status.
     const { admin, examples } =
-      operation.method === 'get' ? sharedDomain : await createPopulatedDomain();
+      operation.method === 'get' || operation.isCreate
+        ? sharedDomain
+        : await createPopulatedDomain();
     const locations = listFields(operation.schema)
       .map(({ location }) => location)
       .filter((location) => !['path', 'query'].includes(location));

@@ -1,12 +1,10 @@
 import type { Claim } from '../../database/models/claim.js';
 import type { CallerMembership } from '../../http/authentication.js';
-import { LIMITS } from '../../limits.js';
 import { findReviewerIds } from '../members/reviewers.js';
 import { notifyUsers } from '../notifications/notify-users.js';
 
-// Sliced by code point, so that no surrogate pair is split.
 function buildTitle({ description }: Claim): string {
-  return [...description.replace(/\s+/g, ' ')].slice(0, LIMITS.titleLength).join('');
+  return description.replace(/\s+/g, ' ');
 }
 
 export async function notifyReviewers(membership: CallerMembership, claim: Claim): Promise<void> {

@@ -46,7 +46,7 @@ export async function notifyApprovers(actor: Actor, instance: ProcessRow): Promi
   }
 }
 
-/** Tells the admins of the processes that wait for someone whose membership has ended. */
+/** Tells the admins of the processes that wait for someone who has lost access to the domain. */
 export async function reportStalledProcesses(domainId: string, userId: string): Promise<void> {
   const instances = await ProcessInstance.findAll({
     where: { domainId, status: 'running', approverKey: userId },

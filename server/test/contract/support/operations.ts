@@ -33,6 +33,7 @@ export const operations = Object.entries(openApiDocument.paths).flatMap(([pathTe
       method,
       pathTemplate,
       isPublic: operation.security.length === 0,
+      isCreate: '201' in operation.responses,
       isMultipart: contentType === 'multipart/form-data',
       schema: { type: 'object', properties, required: Object.keys(properties) },
     };

@@ -1,5 +1,9 @@
 import { describe, expect, inject, it, onTestFinished } from 'vitest';
-import { createTemporaryDatabase, dropDisposableDatabase } from '../../dev/databases.js';
+import {
+  createTemporaryDatabase,
+  dropDisposableDatabase,
+  getDatabaseName,
+} from '../../dev/databases.js';
 import { executeStatement } from '../../src/database/connection.js';
 import { runScript } from '../support/cli.js';
 import '../support/client.js';
@@ -18,7 +22,7 @@ describe('development databases', () => {
 
   it('refuses to drop a database that is not marked as disposable', async () => {
     const databaseUrl = await createTemporaryDatabase('unmarked');
-    const databaseName = new URL(databaseUrl).pathname.slice(1);
+    const databaseName = getDatabaseName(databaseUrl);
     onTestFinished(() => executeStatement(`DROP DATABASE ${databaseName}`));
     await executeStatement(`COMMENT ON DATABASE ${databaseName} IS NULL`);
 

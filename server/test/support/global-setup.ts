@@ -1,8 +1,9 @@
+import { getDatabaseName } from '../../dev/databases.js';
 import {
   createTemporaryEnvironment,
   removeTemporaryEnvironment,
 } from '../../dev/temporary-environment.js';
-import { closeDatabase, connectDatabase } from '../../src/database/connection.js';
+import { closeDatabase, connectDatabase, executeStatement } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrator.js';
 
 export async function setup(project) {
@@ -12,6 +13,10 @@ export async function setup(project) {
   });
   await connectDatabase(environment.DATABASE_URL);
   await migrateDatabase();
+  // No test needs a commit to survive a crash, so none waits for the disk.
+  await executeStatement(
+    `ALTER DATABASE ${getDatabaseName(environment.DATABASE_URL)} SET synchronous_commit = off`,
+  );
   await closeDatabase();
   project.provide('environment', environment);
   return () => removeTemporaryEnvironment(environment);

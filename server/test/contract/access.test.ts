@@ -77,13 +77,24 @@ describe("with another domain's id", () => {
   const isFilter = ({ location }) => location.startsWith('query.');
   // The client chooses these ids, and they have a meaning only within the task in the same path.
   const isTaskElement = ({ location }) => ['path.itemId', 'path.attachmentId'].includes(location);
+  // These ids are only compared with an edited list, and are never looked up or stored.
+  const isPreviousValue = ({ location }) => location.startsWith('body.previous');
 
-  it.each(references.filter((reference) => !isFilter(reference) && !isTaskElement(reference)))(
-    '$operationId refuses $location',
+  it.each(
+    references.filter(
+      (reference) =>
+        !isFilter(reference) && !isTaskElement(reference) && !isPreviousValue(reference),
+    ),
+  )('$operationId refuses $location', async (reference) => {
+    const response = await sendWithForeignId(reference);
+
+    expect(response.body.code).toMatch(/^(membership_required|not_found|\w+_unknown)$/);
+  });
+
+  it.each(references.filter(isPreviousValue))(
+    '$operationId ignores $location',
     async (reference) => {
-      const response = await sendWithForeignId(reference);
-
-      expect(response.body.code).toMatch(/^(membership_required|not_found|\w+_unknown)$/);
+      expect((await sendWithForeignId(reference)).status).toBe(200);
     },
   );
 

@@ -38,9 +38,16 @@ export async function createRecords(admin) {
 
   return {
     ...Object.fromEntries(
-      ['userId', 'assigneeId', 'approverId', 'attendeeIds', 'managerIds', 'memberIds'].map(
-        (name) => [name, userId],
-      ),
+      [
+        'userId',
+        'assigneeId',
+        'approverId',
+        'attendeeIds',
+        'managerIds',
+        'memberIds',
+        'previousManagerIds',
+        'previousMemberIds',
+      ].map((name) => [name, userId]),
     ),
     ...Object.fromEntries(
       ['storageKey', 'photoKey', 'receiptKey', 'receiptKeys'].map((name) => [name, storageKey]),

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { stringify } from 'csv-stringify';
 import type { Response } from 'express';
 import { streamResponse } from '../../http/stream-response.js';
@@ -26,5 +26,7 @@ export function streamCsv(
     delimiter: decimalSeparator === ',' ? ';' : ',',
     record_delimiter: 'windows',
   });
-  return streamResponse(response, Readable.from(rows).compose(stringifier));
+  // An error from `rows` destroys the stringifier, so `streamResponse` reports it.
+  pipeline(rows, stringifier, () => undefined);
+  return streamResponse(response, stringifier);
 }

@@ -19,7 +19,7 @@ const NO_RESULTS = {
   people: [],
 };
 
-async function searchFor(text, results) {
+async function enterSearchText(text, results) {
   const app = await renderApp({
     routes: { 'GET /domains/*/search': { ...NO_RESULTS, ...results } },
   });
@@ -31,7 +31,7 @@ async function searchFor(text, results) {
 }
 
 it("opens a result's record", async () => {
-  const { api } = await searchFor('boil', { tasks: [buildTask()] });
+  const { api } = await enterSearchText('boil', { tasks: [buildTask()] });
 
   await pressButton(/^Inspect boiler/);
 
@@ -39,13 +39,13 @@ it("opens a result's record", async () => {
 });
 
 it('says that nothing matches', async () => {
-  await searchFor('xylophone');
+  await enterSearchText('xylophone');
 
   expect(screen.getByText('Nothing here matches “xylophone”.')).toBeOnTheScreen();
 });
 
 it('says that it needs a connection', async () => {
-  await searchFor('boil');
+  await enterSearchText('boil');
 
   await setOnline(false);
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildPage } from '../../factories/accounts';
 import { buildDocument } from '../../factories/documents';
+import { respondWithError } from '../../support/fake-api';
 import { advanceTime, pressButton, setOnline } from '../../support/render-app';
 import {
   DOCUMENTS_ROUTE,
@@ -9,6 +10,7 @@ import {
   runDocumentAction,
 } from '../../support/render-documents';
 
+const DOCUMENT_ROUTE = 'GET /domains/*/documents/*';
 const COPY_DIRECTORY = 'documents/accounts/maya/domains/norfield';
 
 async function saveCopy() {
@@ -93,6 +95,33 @@ it.each(['Remove offline copy', 'Delete'])('deletes the saved file on "%s"', asy
   await runDocumentAction(label);
 
   expect(services.fileStore.files.size).toBe(0);
+});
+
+it('deletes the saved file of an inaccessible document when the domain opens', async () => {
+  const { api, services, restartApp } = await saveCopy();
+  api.setRoutes({ [DOCUMENT_ROUTE]: respondWithError(404, 'not_found') });
+
+  await restartApp();
+
+  expect(services.fileStore.files.size).toBe(0);
+});
+
+it('keeps the saved file when its check fails with a server error', async () => {
+  const { api, services, restartApp } = await saveCopy();
+  api.setRoutes({ [DOCUMENT_ROUTE]: respondWithError(500, 'internal_error') });
+
+  await restartApp();
+
+  expect(services.fileStore.files.size).toBe(1);
+});
+
+it('removes an inaccessible document from Offline downloads', async () => {
+  const { api } = await saveCopy();
+  api.setRoutes({ [DOCUMENT_ROUTE]: respondWithError(404, 'not_found') });
+
+  await pressButton('Offline downloads');
+
+  expect(await screen.findByText('Nothing saved offline')).toBeOnTheScreen();
 });
 
 it('deletes the saved file when the membership ends', async () => {

@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { overlayPendingItems, type Synced } from '../../offline/pending-overlay';
+import { getFailure, logFailure, type Failure } from '../../utils/app-error';
 import { compareNames, compareStrings } from '../../utils/compare';
 import { matchesSearchText } from '../../utils/text';
 import { isLocalFile } from '../files/file-info';
@@ -12,8 +13,9 @@ import {
 } from '../lists';
 import { useResourceOutboxItems } from '../outbox';
 import { useRecord, type RecordResult } from '../records';
-import { buildRequest, type Schemas } from '../request';
+import { buildRequest, type ApiRequest, type Schemas } from '../request';
 import { useDomainScope, type DomainScope } from '../scope';
+import { readOfflineDocuments, removeCopyOfDocument } from './offline-documents';
 
 export type Document = Schemas['Document'];
 export type DocumentVersion = Schemas['DocumentVersion'];
@@ -111,15 +113,34 @@ export function useDocumentSearch(searchText: string): ListResult<Document> {
   );
 }
 
+function buildDocumentRequest(domainId: string, documentId: string): ApiRequest<Document> {
+  return buildRequest('get', '/domains/{domainId}/documents/{documentId}', {
+    path: { domainId, documentId },
+  });
+}
+
+/** The server gives the same answer for a deleted document and for one that the user cannot read. */
+function isInaccessible(failure: Failure | undefined): boolean {
+  return failure?.code === 'not_found';
+}
+
+/** Also removes the saved copy of a document that turns out to be inaccessible. */
 export function useDocument(documentId: string): RecordResult<Document> {
-  const { domainId } = useDomainScope();
-  return useRecord(
+  const scope = useDomainScope();
+  const result = useRecord(
     'document',
     documentId,
-    buildRequest('get', '/domains/{domainId}/documents/{documentId}', {
-      path: { domainId, documentId },
-    }),
+    buildDocumentRequest(scope.domainId, documentId),
   );
+  const isCopyRevoked = isInaccessible(result.failure);
+
+  useEffect(() => {
+    if (isCopyRevoked) {
+      removeCopyOfDocument(scope, documentId).catch(logFailure);
+    }
+  }, [scope, documentId, isCopyRevoked]);
+
+  return result;
 }
 
 export function useDocumentVersions(documentId: string): ListResult<DocumentVersion> {
@@ -143,8 +164,21 @@ export function useUnsentUploads(): Synced<Document>[] {
   return overlayPendingItems<Document>([], useResourceOutboxItems('document')).filter(isLocalFile);
 }
 
+async function removeInaccessibleCopies(scope: DomainScope): Promise<void> {
+  for (const { id } of await readOfflineDocuments(scope)) {
+    try {
+      await scope.account.client.sendRequest(buildDocumentRequest(scope.domainId, id));
+    } catch (error) {
+      if (isInaccessible(getFailure(error))) {
+        await removeCopyOfDocument(scope, id);
+      }
+    }
+  }
+}
+
 export async function prefetchDocuments(scope: DomainScope): Promise<void> {
   await Promise.all([
+    removeInaccessibleCopies(scope).catch(logFailure),
     prefetchList(scope, defineFolderContents(scope.domainId, null, 'updated')),
     prefetchList(scope, defineSharedList(scope.domainId)),
     prefetchList(scope, defineSearchList(scope.domainId, '')),

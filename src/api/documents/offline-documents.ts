@@ -19,7 +19,7 @@ function buildQueryKey(domainId: string): QueryKey {
   return [domainId, 'offlineDocument'];
 }
 
-async function readOfflineDocuments({
+export async function readOfflineDocuments({
   account,
   domainId,
 }: DomainScope): Promise<OfflineDocument[]> {
@@ -70,4 +70,13 @@ export async function removeOfflineDocuments(
     await account.files.removeOfflineCopy(domainId, copy.storageKey);
   }
   await account.queryClient.invalidateQueries({ queryKey: buildQueryKey(domainId) });
+}
+
+/** Removes the saved copy of a document, if there is one. */
+export async function removeCopyOfDocument(scope: DomainScope, documentId: string): Promise<void> {
+  const entryKey = getStorageKeyPrefix(scope.domainId) + documentId;
+  const copy = await scope.account.storage.readValue<OfflineDocument>(entryKey);
+  if (copy) {
+    await removeOfflineDocuments(scope, [copy]);
+  }
 }

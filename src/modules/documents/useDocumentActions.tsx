@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Document } from '../../api/documents/document-queries';
 import { buildDocumentDelete } from '../../api/documents/document-writes';
-import { removeOfflineDocuments, useOfflineDocuments } from '../../api/documents/offline-documents';
+import { removeCopyOfDocument } from '../../api/documents/offline-documents';
 import { useDomainScope } from '../../api/scope';
 import type { SheetAction } from '../../components/sheets/ActionSheet';
 import { useConfirmation } from '../../hooks/useConfirmation';
@@ -25,7 +25,6 @@ export function useDocumentActions(onDelete?: () => void): DocumentActions {
   const scope = useDomainScope();
   const requestConfirmation = useConfirmation();
   const { queueAction } = useWrites();
-  const offlineCopies = useOfflineDocuments();
   const [renamedDocument, setRenamedDocument] = useState<Document>();
   const [sharedDocument, setSharedDocument] = useState<Document>();
 
@@ -43,8 +42,7 @@ export function useDocumentActions(onDelete?: () => void): DocumentActions {
     }
     onDelete?.();
     if (await queueAction(buildDocumentDelete(document), t('documents.toasts.deleted'))) {
-      const copies = offlineCopies.filter((copy) => copy.id === document.id);
-      await removeOfflineDocuments(scope, copies).catch(logFailure);
+      await removeCopyOfDocument(scope, document.id).catch(logFailure);
     }
   }
 

@@ -16,7 +16,7 @@ import { DownloadRow } from './DownloadRow';
 export function OfflineCopyRow({ copy }: { copy: OfflineDocument }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: document, status } = useDocument(copy.id);
+  const document = useDocument(copy.id).data;
   const { download, isOutdated, saveAction, removeAction } = useOfflineCopy(copy.id, document);
   const file = { ...copy, name: document?.name ?? copy.name };
   if (download) {
@@ -42,9 +42,6 @@ export function OfflineCopyRow({ copy }: { copy: OfflineDocument }): ReactElemen
           </Text>
           {isOutdated && (
             <IconCaption icon="sync" color="warning" text={t('documents.offline.outdated')} />
-          )}
-          {status === 'missing' && (
-            <IconCaption icon="eye-off-outline" text={t('documents.offline.unavailable')} />
           )}
         </>
       }

@@ -49,3 +49,18 @@ export function buildActiveTrip(fields) {
     ...fields,
   });
 }
+
+export function buildFuelLog() {
+  return {
+    id: 'log-1',
+    vehicleId: 'vehicle-1',
+    type: 'fuel',
+    date: '2027-01-11',
+    amount: '71.20',
+    currency: 'EUR',
+    litres: '41.75',
+    odometerKm: 9800,
+    receipt: null,
+    createdAt: '2027-01-11T08:00:00.000Z',
+  };
+}

@@ -3,8 +3,7 @@ import { prefetchClaims } from './claims/claim-queries';
 import { prefetchDocuments } from './documents/document-queries';
 import { prefetchFolders } from './documents/folder-queries';
 import { prefetchCalendarBookings, prefetchEvents } from './events/event-queries';
-import { prefetchBookings } from './fleet/booking-queries';
-import { prefetchVehicles } from './fleet/vehicle-queries';
+import { prefetchFleet } from './fleet/fleet-prefetch';
 import { prefetchNotifications } from './notifications/notification-queries';
 import { prefetchProcesses } from './processes/process-queries';
 import { prefetchProcessTemplates } from './processes/template-queries';
@@ -21,10 +20,9 @@ export async function prefetchWorkingSet(scope: DomainScope): Promise<void> {
     prefetchCalendarBookings(scope),
     prefetchProcesses(scope),
     prefetchProcessTemplates(scope),
+    prefetchFleet(scope),
     prefetchClaims(scope),
     prefetchNotifications(scope),
     prefetchFolders(scope),
-    prefetchBookings(scope),
-    prefetchVehicles(scope),
   ]);
 }

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage } from '../../factories/accounts';
-import { buildActiveTrip, buildBooking, buildTimeRange, buildVehicle } from '../../factories/fleet';
+import {
+  buildActiveTrip,
+  buildBooking,
+  buildFuelLog,
+  buildTimeRange,
+  buildVehicle,
+} from '../../factories/fleet';
 import { respondWithError } from '../../support/fake-api';
 import { fillField, openTab, pressButton, renderApp, setOnline } from '../../support/render-app';
 
@@ -44,6 +50,15 @@ it('does not offer to book a vehicle in maintenance', async () => {
   await pressButton(VEHICLE_ROW_NAME);
 
   expect(screen.getByRole('button', { name: 'Book vehicle' })).toBeDisabled();
+});
+
+it('shows the logs of a vehicle that is first opened offline', async () => {
+  await openFleet({ routes: { 'GET /domains/*/vehicles/*/logs': buildPage([buildFuelLog()]) } });
+  await setOnline(false);
+
+  await pressButton(VEHICLE_ROW_NAME);
+
+  expect(screen.getByText('Fuel · 41.75 L')).toBeOnTheScreen();
 });
 
 it('names the driver of an overlap that only the server knows', async () => {

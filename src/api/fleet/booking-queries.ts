@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { compareStrings } from '../../utils/compare';
 import { LIMITS } from '../limits';
-import { prefetchList, useList, type ListDefinition, type ListResult } from '../lists';
+import { useList, type ListDefinition, type ListResult } from '../lists';
 import { useRecord, type RecordResult } from '../records';
 import { buildRequest, type Schemas } from '../request';
 import { useDomainScope, type DomainScope } from '../scope';
@@ -27,7 +27,7 @@ function compareByTripEnd(left: Booking, right: Booking): number {
   );
 }
 
-function defineCurrentBookingList(domainId: string): ListDefinition<Booking> {
+export function defineCurrentBookingList(domainId: string): ListDefinition<Booking> {
   return {
     resourceType: 'booking',
     request: buildRequest('get', BOOKINGS_PATH, {
@@ -60,7 +60,7 @@ export function defineOwnBookingList(
   };
 }
 
-function defineTripList(
+export function defineTripList(
   domainId: string,
   where: { userId: string } | { vehicleId: string },
   tripEndedSince?: string,
@@ -116,11 +116,4 @@ export function useBooking(bookingId: string): RecordResult<Booking> {
       path: { domainId, bookingId },
     }),
   );
-}
-
-export async function prefetchBookings(scope: DomainScope): Promise<void> {
-  await Promise.all([
-    prefetchList(scope, defineCurrentBookingList(scope.domainId)),
-    prefetchList(scope, defineTripList(scope.domainId, { userId: scope.userId })),
-  ]);
 }

@@ -11,7 +11,7 @@ export type VehicleLog = Schemas['VehicleLog'];
 
 export const VEHICLE_LOG_TYPES: VehicleLog['type'][] = ['fuel', 'maintenance'];
 
-function defineLogList(domainId: string, vehicleId: string): ListDefinition<VehicleLog> {
+export function defineLogList(domainId: string, vehicleId: string): ListDefinition<VehicleLog> {
   return {
     resourceType: 'vehicleLog',
     request: buildRequest('get', '/domains/{domainId}/vehicles/{vehicleId}/logs', {

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { compareNames } from '../../utils/compare';
 import { LIMITS } from '../limits';
-import { prefetchList, useList, type ListDefinition, type ListResult } from '../lists';
+import { useList, type ListDefinition, type ListResult } from '../lists';
 import { useRecord, type RecordResult } from '../records';
 import { buildRequest, type Schemas } from '../request';
-import { useDomainScope, type DomainScope } from '../scope';
+import { useDomainScope } from '../scope';
 
 export type Vehicle = Schemas['Vehicle'];
 
-function defineVehicleList(domainId: string): ListDefinition<Vehicle> {
+export function defineVehicleList(domainId: string): ListDefinition<Vehicle> {
   return {
     resourceType: 'vehicle',
     request: buildRequest('get', '/domains/{domainId}/vehicles', {
@@ -35,8 +35,4 @@ export function useVehicle(vehicleId: string): RecordResult<Vehicle> {
       path: { domainId, vehicleId },
     }),
   );
-}
-
-export function prefetchVehicles(scope: DomainScope): Promise<void> {
-  return prefetchList(scope, defineVehicleList(scope.domainId));
 }

@@ -61,7 +61,7 @@ test('search and shared files', async ({ app }) => {
   await expect(app.getButton(/^Tenders/)).toBeVisible();
   await captureScreen(app, 'documents-search');
 
-  await app.pressButton('Back');
+  await app.pressButton('Close search');
   await app.pressButton('Shared with my teams');
   await captureScreen(app, 'documents-shared');
   await app.runMenuAction('Details and versions', 'Actions for Price list.pdf');

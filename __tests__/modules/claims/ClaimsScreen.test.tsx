@@ -78,6 +78,20 @@ it('approves the submission that the reviewer saw, although a newer one has arri
   );
 });
 
+it('does not move an open prompt to the claim that takes over its row', async () => {
+  const { api } = await openClaims([buildColleagueClaim({ id: 'taxi' })]);
+  await pressControl('radio', /^To review/);
+  await pressButton('Approve');
+  api.setRoutes({
+    'GET /domains/*/claims': buildPage([buildColleagueClaim({ id: 'hotel', amount: '129.00' })]),
+  });
+
+  await advanceTime(31_000);
+
+  expect(screen.getByText('€129.00')).toBeOnTheScreen();
+  expect(screen.queryByText('Approve €129.00 for Jon?')).not.toBeOnTheScreen();
+});
+
 it('shows the total of the selected claims per currency', async () => {
   await openClaims(APPROVED_CLAIMS, { role: 'admin' });
   await pressControl('radio', /^To pay/);

@@ -154,3 +154,14 @@ it('sends an upload to another folder after its own was deleted', async () => {
     storageKey: 'key-2',
   });
 });
+
+it("shows the folder's files again when the search is closed", async () => {
+  await renderDocuments();
+  await pressButton('Search documents');
+  await fillField('Search documents', 'tender');
+  await screen.findByText('No matches');
+
+  await pressButton('Close search');
+
+  expect(screen.getByText('plan.pdf')).toBeOnTheScreen();
+});

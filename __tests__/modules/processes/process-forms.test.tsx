@@ -110,3 +110,12 @@ describe('editing a template', () => {
     expect(screen.queryByRole('button', { name: /^(New template|Actions for)/ })).toBeNull();
   });
 });
+
+it('gives a number field an iOS keypad that has a minus sign', async () => {
+  const fields = [buildField({ label: 'Balance', type: 'number' })];
+  await openProcesses('Templates', { templates: [buildTemplate({ fields })] });
+
+  await pressButton(/^Purchase request/);
+
+  expect(screen.getByLabelText('Balance')).toHaveProp('keyboardType', 'numbers-and-punctuation');
+});

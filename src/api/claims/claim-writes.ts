@@ -11,7 +11,7 @@ export type ClaimFields = Pick<
   Claim,
   'date' | 'category' | 'amount' | 'currency' | 'description' | 'receipts' | 'bookingId'
 >;
-export type ClaimDecision = 'approve' | 'reject';
+type ClaimDecision = 'approve' | 'reject';
 
 const CLAIM_PATH = '/domains/{domainId}/claims/{claimId}';
 const OWNER_PERMISSIONS: Claim['permissions'] = {

@@ -11,10 +11,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDirectoryQuery } from '../../api/directory';
 import { useDomainScope } from '../../api/scope';
 import { spacing } from '../../theme';
-import { SearchField } from '../forms/SearchField';
 import { CardList } from '../lists/CardList';
 import type { ListSection } from '../lists/list-entries';
 import { Screen } from '../screen/Screen';
+import { SearchBar } from '../search/SearchBar';
 import { buildDirectoryEntries, matchesEntry, type DirectoryEntry } from './directory-entries';
 
 interface DirectoryScreenProps {
@@ -47,13 +47,7 @@ export function DirectoryScreen({
 
   const subheader = (
     <View style={styles.subheader}>
-      <View style={styles.search}>
-        <SearchField
-          label={t('people.searchLabel')}
-          value={typedText}
-          onChangeText={setTypedText}
-        />
-      </View>
+      <SearchBar label={t('people.searchLabel')} value={typedText} onChangeText={setTypedText} />
       {chips}
     </View>
   );
@@ -77,6 +71,5 @@ export function DirectoryScreen({
 }
 
 const styles = StyleSheet.create({
-  subheader: { paddingBottom: spacing.sm },
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  subheader: { paddingBottom: spacing.xs },
 });

@@ -81,17 +81,14 @@ export const claims = {
     waitingForAdmin: 'Waiting for an admin',
   },
   decisions: {
+    commentHint: '{{name}} will see it on the claim.',
     approve: {
-      action: 'Approve',
       title: 'Approve {{amount}} for {{name}}?',
-      noteLabel: 'Note (optional)',
       submit: 'Approve claim',
       toast: 'Claim approved',
     },
     reject: {
-      action: 'Reject',
       title: 'Reject {{amount}} for {{name}}?',
-      noteLabel: 'Reason',
       submit: 'Reject claim',
       toast: 'Claim rejected',
     },

@@ -22,6 +22,7 @@ export const common = {
   moreActions: 'More actions',
   actionsFor: 'Actions for {{name}}',
   clearSearch: 'Clear search',
+  closeSearch: 'Close search',
   noMatches: 'No matches',
   noMatchesMessage: 'Nothing here matches “{{searchText}}”.',
   unknownMember: 'Colleague',

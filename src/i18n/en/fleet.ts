@@ -44,6 +44,7 @@ export const fleet = {
       overdueTrip: '{{name}} has it. Due back: {{time}}',
       ownBooking: 'Reserved for you until {{time}}',
       booking: 'Reserved for {{name}} until {{time}}',
+      ownUpcomingBooking: 'Reserved for you from {{time}}',
       freeUntil: 'Free until {{time}}',
       free: 'Free, with no bookings ahead',
     },

@@ -5,6 +5,7 @@ import { calendar, eventOperations } from './calendar';
 import { claimOperations, claims } from './claims';
 import { commentOperations, comments } from './comments';
 import { common } from './common';
+import { decisions } from './decisions';
 import { documentOperations, documents, folders } from './documents';
 import { domains } from './domains';
 import { errors } from './errors';
@@ -48,6 +49,7 @@ export const en = {
   comments,
   common,
   csvExport,
+  decisions,
   documents,
   domains,
   errors,

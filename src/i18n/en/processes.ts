@@ -2,7 +2,6 @@ export const processes = {
   title: 'Processes',
   detailTitle: 'Process',
   searchLabel: 'Search processes',
-  closeSearch: 'Close search',
   views: { waiting: 'Waiting for me', started: 'Mine', all: 'All', templates: 'Templates' },
   longestWaitingFirst: 'Longest waiting first',
   empty: {
@@ -63,17 +62,13 @@ export const processes = {
   },
   commentHint: 'Everyone involved in this request can read it.',
   approve: {
-    action: 'Approve',
     title: 'Approve “{{name}}”?',
-    commentLabel: 'Comment (optional)',
-    confirm: 'Approve step',
+    submit: 'Approve step',
     toast: 'Step approved',
   },
   reject: {
-    action: 'Reject',
     title: 'Reject “{{name}}”?',
-    commentLabel: 'Reason',
-    confirm: 'Reject request',
+    submit: 'Reject request',
     toast: 'Request rejected',
   },
   reassign: {

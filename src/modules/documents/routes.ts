@@ -2,7 +2,6 @@ export type DocumentRoutes = {
   /** Without `folderId`, the top level. */
   Documents: { folderId?: string };
   DocumentDetail: { documentId: string };
-  DocumentSearch: undefined;
   SharedDocuments: undefined;
   OfflineDownloads: undefined;
   /** Edits `folderId`, or creates a folder in `parentId` or at the top level. */

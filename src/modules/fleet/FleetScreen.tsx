@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Vehicle } from '../../api/fleet/vehicle-queries';
 import { ExportButton } from '../../components/ExportButton';
-import { SearchField } from '../../components/forms/SearchField';
 import { CardList } from '../../components/lists/CardList';
 import { Screen } from '../../components/screen/Screen';
+import { SearchBar } from '../../components/search/SearchBar';
 import { useCurrentDomain } from '../../contexts/domain';
 import { formatNumber } from '../../i18n/format-numbers';
-import { spacing } from '../../theme';
 import { matchesSearchText } from '../../utils/text';
 import { NextBookingCard } from './components/NextBookingCard';
 import { VehicleRow } from './components/VehicleRow';
@@ -41,16 +39,10 @@ export function FleetScreen(): ReactElement {
   return (
     <Screen
       title={t('fleet.title')}
-      headerRight={canAdminister && <ExportButton type="trips" />}
+      headerRight={canAdminister && vehicles.items.length > 0 && <ExportButton type="trips" />}
       subheader={
         vehicles.items.length >= MIN_SEARCHABLE_COUNT && (
-          <View style={styles.search}>
-            <SearchField
-              label={t('fleet.searchLabel')}
-              value={typedText}
-              onChangeText={setTypedText}
-            />
-          </View>
+          <SearchBar label={t('fleet.searchLabel')} value={typedText} onChangeText={setTypedText} />
         )
       }
     >
@@ -92,7 +84,3 @@ export function FleetScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});

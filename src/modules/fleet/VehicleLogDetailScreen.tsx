@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useVehicleLog } from '../../api/fleet/vehicle-log-queries';
+import { useVehicle } from '../../api/fleet/vehicle-queries';
 import { Card } from '../../components/Card';
 import { FileThumbnail } from '../../components/files/FileThumbnail';
 import { IconTile } from '../../components/IconTile';
@@ -26,6 +27,7 @@ export function VehicleLogDetailScreen({
 }: StaticScreenProps<FleetRoutes['VehicleLogDetail']>): ReactElement {
   const { t } = useTranslation();
   const query = useVehicleLog(route.params.vehicleId, route.params.logId);
+  const vehicle = useVehicle(route.params.vehicleId).data;
   const log = query.data;
   if (!log) {
     return <FallbackScreen title={t('fleet.log.title')} query={query} />;
@@ -45,6 +47,9 @@ export function VehicleLogDetailScreen({
           <IconTile {...LOG_APPEARANCES[log.type]} />
         </Card>
         <Card>
+          {vehicle && (
+            <ValueRow icon="car-outline" label={t('fleet.vehicle.title')} value={vehicle.plate} />
+          )}
           <ValueRow
             icon="calendar-clear-outline"
             label={t('fleet.log.date')}

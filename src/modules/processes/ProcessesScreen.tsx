@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PROCESS_FILTERS, useProcesses } from '../../api/processes/process-queries';
 import { ChipGroup } from '../../components/ChipGroup';
-import { SearchField } from '../../components/forms/SearchField';
-import { IconButton } from '../../components/IconButton';
 import { formatListCount } from '../../components/lists/list-entries';
 import { Screen } from '../../components/screen/Screen';
+import { useSearchToggle } from '../../components/search/useSearchToggle';
 import { useCurrentDomain } from '../../contexts/domain';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { spacing } from '../../theme';
 import { ProcessList } from './components/ProcessList';
 import { TemplateList } from './components/TemplateList';
@@ -23,9 +21,7 @@ export function ProcessesScreen(): ReactElement {
   const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>(
     role === 'member' && waitingProcesses.items.length === 0 ? 'started' : 'waiting',
   );
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(typedText.trim());
+  const { searchText, searchButton, searchBar } = useSearchToggle(t('processes.searchLabel'));
 
   const viewOptions = VIEW_NAMES.map((value) => ({
     value,
@@ -33,33 +29,13 @@ export function ProcessesScreen(): ReactElement {
     count: value === 'waiting' ? formatListCount(waitingProcesses) : undefined,
   }));
 
-  function handleSearchToggle(): void {
-    setIsSearchOpen(!isSearchOpen);
-    setTypedText('');
-  }
-
   return (
     <Screen
       title={t('processes.title')}
-      headerRight={
-        <IconButton
-          icon={isSearchOpen ? 'close' : 'search-outline'}
-          label={isSearchOpen ? t('processes.closeSearch') : t('processes.searchLabel')}
-          onPress={handleSearchToggle}
-        />
-      }
+      headerRight={searchButton}
       subheader={
         <View style={styles.subheader}>
-          {isSearchOpen && (
-            <View style={styles.search}>
-              <SearchField
-                autoFocus
-                label={t('processes.searchLabel')}
-                value={typedText}
-                onChangeText={setTypedText}
-              />
-            </View>
-          )}
+          {searchBar}
           <ChipGroup
             isScrollable
             placement="surface"

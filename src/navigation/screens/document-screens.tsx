@@ -1,5 +1,4 @@
 import { DocumentDetailScreen } from '../../modules/documents/DocumentDetailScreen';
-import { DocumentSearchScreen } from '../../modules/documents/DocumentSearchScreen';
 import { DocumentsScreen } from '../../modules/documents/DocumentsScreen';
 import { FolderFormScreen } from '../../modules/documents/FolderFormScreen';
 import { MoveDocumentScreen } from '../../modules/documents/MoveDocumentScreen';
@@ -16,7 +15,6 @@ export const documentScreens = (
       getId={({ params }) => params.folderId ?? 'top-level'}
     />
     <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
-    <Stack.Screen name="DocumentSearch" component={DocumentSearchScreen} />
     <Stack.Screen name="SharedDocuments" component={SharedDocumentsScreen} />
     <Stack.Screen name="OfflineDownloads" component={OfflineDownloadsScreen} />
     <Stack.Screen name="FolderForm" component={FolderFormScreen} options={FORM_SCREEN_OPTIONS} />

@@ -5,7 +5,7 @@ import type { Process } from '../../../api/processes/process-queries';
 import { ListRow } from '../../../components/lists/ListRow';
 import { MemberAvatar } from '../../../components/MemberAvatar';
 import { AnswerList } from '../../../components/processes/AnswerList';
-import { DecisionButtons } from '../../../components/processes/DecisionButtons';
+import { ProcessDecisionButtons } from '../../../components/processes/ProcessDecisionButtons';
 import { ProcessStatusBadge } from '../../../components/processes/ProcessStatusBadge';
 import { SyncMark } from '../../../components/sync/SyncMark';
 import { useDirectory } from '../../../contexts/domain';
@@ -29,7 +29,7 @@ export function ProcessApprovalCard({ process }: { process: Synced<Process> }): 
       <View style={styles.body}>
         <AnswerList process={process} />
         <SyncMark state={process.syncState} />
-        <DecisionButtons process={process} />
+        <ProcessDecisionButtons process={process} />
       </View>
     </>
   );

@@ -6,7 +6,7 @@ import { buildClaimSubmit, buildClaimWithdraw } from '../../../api/claims/claim-
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ClaimDecisionButtons } from '../../../components/claims/ClaimDecisionButtons';
-import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useWrites } from '../../../hooks/useWrites';
 import type { Synced } from '../../../offline/pending-overlay';
 import { useMarkClaimsPaid } from '../useMarkClaimsPaid';
@@ -29,20 +29,18 @@ export function hasClaimActions({ status, permissions }: Claim): boolean {
 export function ClaimActions({ claim }: { claim: Synced<Claim> }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const queueConfirmedAction = useConfirmedAction();
   const { queueAction } = useWrites();
   const markClaimsPaid = useMarkClaimsPaid();
 
-  async function handleWithdraw(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleWithdraw(): Promise<void> {
+    return queueConfirmedAction(buildClaimWithdraw(claim), {
       title: t('claims.withdrawTitle'),
       message: t('claims.withdrawMessage'),
       confirmLabel: t('claims.withdraw'),
       isDestructive: false,
+      successMessage: t('claims.toasts.withdrawn'),
     });
-    if (isConfirmed) {
-      await queueAction(buildClaimWithdraw(claim), t('claims.toasts.withdrawn'));
-    }
   }
 
   switch (claim.status) {

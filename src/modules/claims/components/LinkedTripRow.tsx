@@ -7,7 +7,7 @@ import { formatTrip } from '../format-trip';
 
 interface LinkedTripRowProps {
   bookingId: string;
-  /** By default, the row opens the trip's vehicle. */
+  /** By default, the row opens the trip. */
   onPress?: () => void;
 }
 
@@ -15,14 +15,13 @@ export function LinkedTripRow({ bookingId, onPress }: LinkedTripRowProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const trip = useBooking(bookingId).data;
-  const openVehicle =
-    trip && (() => navigation.navigate('VehicleDetail', { vehicleId: trip.vehicleId }));
+  const openTrip = (): void => navigation.navigate('BookingDetail', { bookingId });
   return (
     <ValueRow
       icon="car-outline"
       label={t('claims.fields.trip')}
       value={trip ? formatTrip(trip) : t('claims.trip.linked')}
-      onPress={onPress ?? openVehicle}
+      onPress={onPress ?? openTrip}
     />
   );
 }

@@ -5,8 +5,7 @@ import type { Folder } from '../../../api/documents/folder-queries';
 import { buildFolderDelete } from '../../../api/documents/folder-writes';
 import { ActionMenu } from '../../../components/sheets/ActionMenu';
 import { showToast } from '../../../hooks/toast';
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useWrites } from '../../../hooks/useWrites';
+import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 
 interface FolderMenuProps {
   folder: Folder;
@@ -16,8 +15,7 @@ interface FolderMenuProps {
 export function FolderMenu({ folder, hasContents }: FolderMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { queueAction } = useWrites();
+  const deleteRecord = useDeleteRecord();
   const { canEdit, canDelete } = folder.permissions;
 
   async function handleDelete(): Promise<void> {
@@ -25,15 +23,11 @@ export function FolderMenu({ folder, hasContents }: FolderMenuProps): ReactEleme
       showToast({ message: t('errors.folder_not_empty'), isError: true });
       return;
     }
-    const isConfirmed = await requestConfirmation({
+    await deleteRecord(buildFolderDelete(folder), {
       title: t('folders.deleteTitle'),
       message: t('folders.deleteMessage', { name: folder.name }),
-      confirmLabel: t('common.delete'),
+      successMessage: t('folders.toasts.deleted'),
     });
-    if (isConfirmed) {
-      navigation.goBack();
-      await queueAction(buildFolderDelete(folder), t('folders.toasts.deleted'));
-    }
   }
 
   return (

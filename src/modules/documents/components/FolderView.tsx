@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { DOCUMENT_SORTS } from '../../../api/documents/document-queries';
 import type { Folder } from '../../../api/documents/folder-queries';
 import { FilePickerSheet } from '../../../components/files/FilePickerSheet';
-import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
+import { useSearchToggle } from '../../../components/search/useSearchToggle';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { SyncNotice } from '../../../components/sync/SyncNotice';
 import { spacing } from '../../../theme';
@@ -15,6 +15,7 @@ import { useFolderContents } from '../useFolderContents';
 import { useOpenFolder } from '../useOpenFolder';
 import { useUploadFiles } from '../useUploadFiles';
 import { Breadcrumbs } from './Breadcrumbs';
+import { DocumentSearchResults } from './DocumentSearchResults';
 import { EntryList } from './EntryList';
 import { FolderMenu } from './FolderMenu';
 import { Shortcuts } from './Shortcuts';
@@ -30,8 +31,18 @@ export function FolderView({ folder }: { folder?: Folder }): ReactElement {
   const { subfolders, documents } = useFolderContents(folderId, sort);
   const openFolder = useOpenFolder();
   const uploadFiles = useUploadFiles(folderId);
+  const { isSearching, searchText, searchButton, searchBar } = useSearchToggle(
+    t('documents.searchLabel'),
+  );
   const [openSheet, setOpenSheet] = useState<'add' | 'sort'>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  if (isSearching) {
+    return (
+      <Screen title={t('documents.title')} headerRight={searchButton} subheader={searchBar}>
+        <DocumentSearchResults searchText={searchText} currentFolderId={folderId} />
+      </Screen>
+    );
+  }
 
   const title = folder?.name ?? t('documents.title');
   const addAction = { label: t('documents.add'), onPress: () => setOpenSheet('add') };
@@ -39,13 +50,7 @@ export function FolderView({ folder }: { folder?: Folder }): ReactElement {
   return (
     <Screen
       title={title}
-      headerRight={
-        <IconButton
-          icon="search-outline"
-          label={t('documents.searchLabel')}
-          onPress={() => navigation.navigate('DocumentSearch')}
-        />
-      }
+      headerRight={searchButton}
       subheader={
         folder && (
           <View style={styles.pathRow}>

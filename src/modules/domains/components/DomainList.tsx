@@ -22,6 +22,7 @@ export function DomainList(): ReactElement {
   function renderDomain(domain: Domain): ReactElement {
     const menu = (
       <ActionMenu
+        key={domain.id}
         placement="row"
         title={domain.name}
         actions={[

@@ -38,26 +38,24 @@ export function RoleForm({ member, onSubmitted }: RoleFormProps): ReactElement {
   const teamNames = formatTeamNames(
     member.teams.filter((team) => team.managerIds.includes(userId)),
   );
+  function confirmSelfDemotion(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('administration.members.selfDemotionTitle'),
+      message: t('administration.members.selfDemotionMessage'),
+      confirmLabel: t('administration.members.selfDemotionConfirm'),
+    });
+  }
+
   const form = useForm({
     initialValues: { role: member.role },
     schema: roleFormSchema,
+    confirmSubmit: isSelf ? confirmSelfDemotion : undefined,
     onSubmit: async ({ role }) => {
       await updateMemberRole(scope, member, role);
       showToast({ message: t(`administration.members.roleChanged.${role}`, { name }) });
       onSubmitted();
     },
   });
-
-  async function handleSelfDemotion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('administration.members.selfDemotionTitle'),
-      message: t('administration.members.selfDemotionMessage'),
-      confirmLabel: t('administration.members.selfDemotionConfirm'),
-    });
-    if (isConfirmed) {
-      form.submit();
-    }
-  }
 
   return (
     <>
@@ -83,7 +81,7 @@ export function RoleForm({ member, onSubmitted }: RoleFormProps): ReactElement {
         label={t('administration.members.saveRole')}
         isDisabled={isLastAdmin || !form.isDirty}
         isLoading={form.isSubmitting}
-        onPress={isSelf ? handleSelfDemotion : form.submit}
+        onPress={form.submit}
       />
     </>
   );

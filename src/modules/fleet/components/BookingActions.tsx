@@ -8,8 +8,7 @@ import { hasStalledCreate } from '../../../api/writes';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/lists/ListRow';
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useWrites } from '../../../hooks/useWrites';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { formatTimeRange } from '../../../i18n/format-dates';
 import { joinCaption } from '../../../utils/text';
 import { isOpenBooking } from '../schedule';
@@ -19,22 +18,19 @@ export function BookingActions({ booking }: { booking: Booking }): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isRefused = hasStalledCreate(useDomainScope(), booking.id);
-  const requestConfirmation = useConfirmation();
-  const { queueAction } = useWrites();
+  const queueConfirmedAction = useConfirmedAction();
   if (!booking.permissions.canEdit || !(isOpenBooking(booking) || isRefused)) {
     return null;
   }
 
-  async function handleCancel(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleCancel(): Promise<void> {
+    return queueConfirmedAction(buildBookingCancel(booking), {
       title: t('fleet.booking.cancelTitle'),
       message: joinCaption(booking.vehiclePlate, formatTimeRange(booking.startAt, booking.endAt)),
       confirmLabel: t('fleet.booking.cancel'),
       cancelLabel: t('fleet.booking.keep'),
+      successMessage: t('fleet.booking.toasts.cancelled'),
     });
-    if (isConfirmed) {
-      await queueAction(buildBookingCancel(booking), t('fleet.booking.toasts.cancelled'));
-    }
   }
 
   return (

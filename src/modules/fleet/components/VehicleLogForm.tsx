@@ -33,6 +33,7 @@ import {
   type LogFormValues,
 } from '../vehicle-log-form';
 import { OdometerField } from './OdometerField';
+import { VehicleCard } from './VehicleCard';
 
 interface VehicleLogFormProps {
   vehicle: Vehicle;
@@ -75,6 +76,7 @@ export function VehicleLogForm({ vehicle, log }: VehicleLogFormProps): ReactElem
       title={log ? t('fleet.log.edit') : t('fleet.log.new')}
       submitLabel={t('common.save')}
     >
+      <VehicleCard vehicle={vehicle} />
       <ChipGroup
         placement="background"
         options={VEHICLE_LOG_TYPES.map((value) => ({

@@ -4,26 +4,20 @@ import { useTranslation } from 'react-i18next';
 import type { VehicleLog } from '../../../api/fleet/vehicle-log-queries';
 import { buildVehicleLogDelete } from '../../../api/fleet/vehicle-log-writes';
 import { ActionMenu } from '../../../components/sheets/ActionMenu';
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useWrites } from '../../../hooks/useWrites';
+import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { formatLogTitle } from '../fleet-appearance';
 
 export function VehicleLogMenu({ log }: { log: VehicleLog }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { queueAction } = useWrites();
+  const deleteRecord = useDeleteRecord();
 
   async function handleDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    await deleteRecord(buildVehicleLogDelete(log), {
       title: t('fleet.log.deleteTitle'),
       message: t('fleet.log.deleteMessage'),
-      confirmLabel: t('common.delete'),
+      successMessage: t('fleet.log.toasts.deleted'),
     });
-    if (isConfirmed) {
-      navigation.goBack();
-      await queueAction(buildVehicleLogDelete(log), t('fleet.log.toasts.deleted'));
-    }
   }
 
   return (

@@ -4,40 +4,33 @@ import { useTranslation } from 'react-i18next';
 import type { Vehicle } from '../../../api/fleet/vehicle-queries';
 import { buildVehicleUpdate } from '../../../api/fleet/vehicle-writes';
 import { ActionMenu } from '../../../components/sheets/ActionMenu';
-import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useWrites } from '../../../hooks/useWrites';
 
 export function VehicleMenu({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'fleet.vehicle' });
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const queueConfirmedAction = useConfirmedAction();
   const { queueAction } = useWrites();
   const { plate, isArchived, isInMaintenance } = vehicle;
 
-  async function handleStartMaintenance(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleStartMaintenance(): Promise<void> {
+    return queueConfirmedAction(buildVehicleUpdate(vehicle, { status: 'maintenance' }), {
       title: t('maintenanceTitle', { plate }),
       message: t('maintenanceMessage'),
       confirmLabel: t('startMaintenance'),
       isDestructive: false,
+      successMessage: t('toasts.maintenanceStarted'),
     });
-    if (isConfirmed) {
-      await queueAction(
-        buildVehicleUpdate(vehicle, { status: 'maintenance' }),
-        t('toasts.maintenanceStarted'),
-      );
-    }
   }
 
-  async function handleArchive(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleArchive(): Promise<void> {
+    return queueConfirmedAction(buildVehicleUpdate(vehicle, { isArchived: true }), {
       title: t('archiveTitle', { plate }),
       message: t('archiveMessage'),
       confirmLabel: t('archive'),
+      successMessage: t('toasts.archived'),
     });
-    if (isConfirmed) {
-      await queueAction(buildVehicleUpdate(vehicle, { isArchived: true }), t('toasts.archived'));
-    }
   }
 
   return (

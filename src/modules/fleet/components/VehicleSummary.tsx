@@ -40,7 +40,7 @@ export function VehicleSummary({ vehicle, bookings, now }: VehicleSummaryProps):
     if (containsInstant(booking, now)) {
       return t(isOwn ? 'ownBooking' : 'booking', values);
     }
-    return t('freeUntil', { time: formatTimestamp(startAt, now) });
+    return t(isOwn ? 'ownUpcomingBooking' : 'freeUntil', { time: formatTimestamp(startAt, now) });
   }
 
   function describeVehicle(): string | undefined {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { ProcessField } from '../../../api/processes/template-queries';
 import { Card } from '../../../components/Card';
 import { ChipGroup, type ChipOption } from '../../../components/ChipGroup';
@@ -10,6 +11,8 @@ import { PickerField } from './PickerField';
 
 const MAX_CHIP_COUNT = 6;
 const MAX_CHIP_LABEL_LENGTH = 16;
+// The `numeric` keypad has a minus sign only on Android.
+const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface AnswerFieldProps {
   field: ProcessField;
@@ -76,7 +79,7 @@ export function AnswerField({ field, value, error, onChange }: AnswerFieldProps)
       value={value}
       error={error}
       multiline={type === 'multiline'}
-      keyboardType={type === 'number' ? 'numeric' : 'default'}
+      keyboardType={type === 'number' ? SIGNED_NUMBER_KEYBOARD : 'default'}
       returnKeyType={type === 'multiline' ? 'default' : 'done'}
       onChangeText={onChange}
     />

@@ -9,7 +9,7 @@ import { Composer } from '../../../components/comments/Composer';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { Notice } from '../../../components/Notice';
 import { AnswerList } from '../../../components/processes/AnswerList';
-import { DecisionButtons } from '../../../components/processes/DecisionButtons';
+import { ProcessDecisionButtons } from '../../../components/processes/ProcessDecisionButtons';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { SyncNotice } from '../../../components/sync/SyncNotice';
@@ -59,7 +59,7 @@ export function ProcessDetail({ process, onRefresh }: ProcessDetailProps): React
       hasScrollingInputs
       footer={
         <>
-          <DecisionButtons process={process} />
+          <ProcessDecisionButtons process={process} />
           {!canDecide && composer}
         </>
       }

@@ -4,8 +4,7 @@ import type { Process } from '../../../api/processes/process-queries';
 import { buildProcessCancel } from '../../../api/processes/process-writes';
 import { useDomainScope } from '../../../api/scope';
 import { ActionMenu } from '../../../components/sheets/ActionMenu';
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useWrites } from '../../../hooks/useWrites';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 
 interface ProcessMenuProps {
   process: Process;
@@ -15,20 +14,17 @@ interface ProcessMenuProps {
 export function ProcessMenu({ process, onReassign }: ProcessMenuProps): ReactElement {
   const { t } = useTranslation();
   const scope = useDomainScope();
-  const requestConfirmation = useConfirmation();
-  const { queueAction } = useWrites();
+  const queueConfirmedAction = useConfirmedAction();
   const isRunning = process.status === 'running';
 
-  async function handleCancel(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleCancel(): Promise<void> {
+    return queueConfirmedAction(buildProcessCancel(scope, process), {
       title: t('processes.cancel.title'),
       message: t('processes.cancel.message', { name: process.name }),
       confirmLabel: t('processes.cancel.action'),
       cancelLabel: t('processes.cancel.keep'),
+      successMessage: t('processes.cancel.toast'),
     });
-    if (isConfirmed) {
-      await queueAction(buildProcessCancel(scope, process), t('processes.cancel.toast'));
-    }
   }
 
   return (

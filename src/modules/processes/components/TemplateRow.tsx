@@ -66,7 +66,11 @@ export function TemplateRow({ template }: { template: Synced<ProcessTemplate> })
         </>
       }
       hasChevron={!permissions.canEdit}
-      control={permissions.canEdit && <ActionMenu placement="row" title={name} actions={actions} />}
+      control={
+        permissions.canEdit && (
+          <ActionMenu key={templateId} placement="row" title={name} actions={actions} />
+        )
+      }
       onPress={isArchived || syncState === 'rejected' ? handleEdit : handleStart}
     />
   );

@@ -9,7 +9,7 @@ import type { SheetAction } from '../../../components/sheets/ActionSheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useCurrentUser } from '../../../contexts/session';
-import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useWrites } from '../../../hooks/useWrites';
 import { createStyles, radius, spacing } from '../../../theme';
 
@@ -18,18 +18,16 @@ export function ProfileHeader(): ReactElement {
   const styles = useStyles();
   const user = useCurrentUser();
   const { queueAction } = useWrites();
-  const requestConfirmation = useConfirmation();
+  const queueConfirmedAction = useConfirmedAction();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  async function handleRemove(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleRemove(): Promise<void> {
+    return queueConfirmedAction(buildPhotoUpdate(user, undefined), {
       title: t('settings.photo.removeTitle'),
       message: t('settings.photo.removeMessage'),
       confirmLabel: t('common.remove'),
+      successMessage: t('settings.photo.removed'),
     });
-    if (isConfirmed) {
-      await queueAction(buildPhotoUpdate(user, undefined), t('settings.photo.removed'));
-    }
   }
 
   const removeAction: SheetAction = {

@@ -1,0 +1,4 @@
+export const decisions = {
+  approve: { action: 'Approve', commentLabel: 'Comment (optional)' },
+  reject: { action: 'Reject', commentLabel: 'Reason' },
+};

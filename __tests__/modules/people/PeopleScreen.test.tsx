@@ -74,6 +74,15 @@ it("starts a task for a person from that person's profile", async () => {
   expect(screen.getByRole('button', { name: 'Assignee, Tomás Silva' })).toBeOnTheScreen();
 });
 
+it("lists a team's people from a profile", async () => {
+  await openPeople();
+  await pressButton(/^Tomás Silva/);
+
+  await pressButton(/^Field/);
+
+  expect(screen.getByRole('radio', { name: 'Field' })).toBeChecked();
+});
+
 it('says when the directory has never been saved', async () => {
   await openPeople({ 'GET /domains/*/members': respondWithTimeout });
 

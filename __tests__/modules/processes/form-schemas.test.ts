@@ -1,5 +1,9 @@
 import '../../../src/i18n';
-import { createAnswerFormSchema, getValueName } from '../../../src/modules/processes/answer-form';
+import {
+  createAnswerFormSchema,
+  findPrecedingDate,
+  getValueName,
+} from '../../../src/modules/processes/answer-form';
 import { createFieldFormSchema } from '../../../src/modules/processes/template-form';
 import { buildField } from '../../factories/processes';
 
@@ -50,4 +54,15 @@ describe('createFieldFormSchema', () => {
 
     expect(result.error.issues[0].message).toBe('Add at least one option.');
   });
+});
+
+it.each([
+  [0, undefined],
+  [1, '2027-08-02'],
+])('opens the picker of date field %i at %s', (fieldIndex, expectedDate) => {
+  const fields = ['first', 'last'].map((key) => buildField({ key, type: 'date' }));
+
+  const date = findPrecedingDate(fields, fields[fieldIndex], { date_first: '2027-08-02' });
+
+  expect(date).toBe(expectedDate);
 });

@@ -26,6 +26,14 @@ describe('starting a process whose template has changed', () => {
     api.setRoutes(CHANGED_TEMPLATE_ROUTES);
   }
 
+  async function replayOfflineRequest() {
+    await fillRequest();
+    await setOnline(false);
+    await pressButton('Submit for approval');
+    await setOnline(true);
+    await advanceTime();
+  }
+
   it('adds the new field to the open form', async () => {
     await fillRequest();
 
@@ -35,12 +43,15 @@ describe('starting a process whose template has changed', () => {
     expect(screen.getByDisplayValue('Ladder')).toBeOnTheScreen();
   });
 
+  it('shows no waiting step for a refused request', async () => {
+    await replayOfflineRequest();
+
+    expect(screen.getByText('Not started')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Waiting for a manager/)).not.toBeOnTheScreen();
+  });
+
   it('reopens a request made offline with its answers and the new field', async () => {
-    await fillRequest();
-    await setOnline(false);
-    await pressButton('Submit for approval');
-    await setOnline(true);
-    await advanceTime();
+    await replayOfflineRequest();
 
     await pressButton('Review');
     await pressButton('Edit');

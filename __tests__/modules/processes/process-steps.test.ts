@@ -47,3 +47,11 @@ it('keeps a reassignment on its step after the decision', () => {
     'Reassigned to Jon Lindqvist by Anna Berg · 12:00\nApproved by Jon Lindqvist · 12:00',
   );
 });
+
+it('names an admin once who reassigned a step to themselves', () => {
+  const [entry] = buildTimeline({
+    history: [{ ...ENTRY, type: 'reassigned', approverId: 'anna' }],
+  });
+
+  expect(entry.caption).toContain('Taken over by Anna Berg · 12:00');
+});

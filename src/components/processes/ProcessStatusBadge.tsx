@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Process } from '../../api/processes/process-queries';
+import { useDomainScope } from '../../api/scope';
+import { hasStalledCreate } from '../../api/writes';
 import type { Tone } from '../../theme';
 import { Badge } from '../Badge';
 
@@ -13,7 +15,12 @@ const STATUS_TONES: Record<Process['status'], Tone> = {
 
 export function ProcessStatusBadge({ process }: { process: Process }): ReactElement {
   const { t } = useTranslation();
-  const { status, currentStep, steps } = process;
+  const scope = useDomainScope();
+  const { id, status, currentStep, steps } = process;
+  if (hasStalledCreate(scope, id)) {
+    return <Badge label={t('processes.notStarted')} tone="danger" />;
+  }
+
   const label =
     status === 'running'
       ? t('processes.stepProgress', { currentStep, stepCount: steps.length })

@@ -48,6 +48,7 @@ export const documents = {
     action: 'Move',
     title: 'Move “{{name}}”',
     submit: 'Move here',
+    currentFolderHint: 'It is in this folder now. Choose another.',
     chooseFolder: 'Choose a folder',
     emptyTitle: 'No folders in here',
     emptyMessage: 'Move it here, or choose another folder from the path above.',

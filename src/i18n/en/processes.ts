@@ -44,8 +44,10 @@ export const processes = {
     approved: 'Approved by {{name}}',
     rejected: 'Rejected by {{name}}',
     cancelled: 'Cancelled by {{name}}',
+    takenOver: 'Taken over by {{name}}',
     reassigned: 'Reassigned to {{approverName}} by {{name}}',
   },
+  notStarted: 'Not started',
   notReached: 'Not reached',
   start: {
     action: 'Start a process',

@@ -1,7 +1,11 @@
 import { t } from 'i18next';
 import { findClaimBlockedByTrip, queueClaimWithoutTrip } from '../../api/claims/blocked-claims';
 import type { Action } from '../../components/Button';
-import type { RecoveryContext, UnsentResources } from '../../components/sync/unsent-resource';
+import {
+  buildEditAction,
+  type RecoveryContext,
+  type UnsentResources,
+} from '../../components/sync/unsent-resource';
 import { showErrorToast } from '../../hooks/toast';
 
 function getRecoveryAction({ item, account, navigation }: RecoveryContext): Action | undefined {
@@ -12,12 +16,7 @@ function getRecoveryAction({ item, account, navigation }: RecoveryContext): Acti
       onPress: () => queueClaimWithoutTrip(account, blockedClaim).catch(showErrorToast),
     };
   }
-  return item.effect === 'create'
-    ? {
-        label: t('common.edit'),
-        onPress: () => navigation.navigate('ClaimForm', { claimId: item.recordId }),
-      }
-    : undefined;
+  return buildEditAction(item, () => navigation.navigate('ClaimForm', { claimId: item.recordId }));
 }
 
 export const claimUnsentResources: UnsentResources = {

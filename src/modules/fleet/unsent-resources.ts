@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { z } from 'zod';
-import type { UnsentResources } from '../../components/sync/unsent-resource';
+import { buildEditAction, type UnsentResources } from '../../components/sync/unsent-resource';
 import type { OutboxItem } from '../../offline/outbox-item';
 
 const vehicleReferenceSchema = z.object({ vehicleId: z.string() });
@@ -14,12 +14,7 @@ export const fleetUnsentResources: UnsentResources = {
     icon: 'car',
     tone: 'success',
     getRecoveryAction: ({ item, navigation }) =>
-      item.effect === 'create'
-        ? {
-            label: t('common.edit'),
-            onPress: () => navigation.navigate('VehicleForm', { vehicleId: item.recordId }),
-          }
-        : undefined,
+      buildEditAction(item, () => navigation.navigate('VehicleForm', { vehicleId: item.recordId })),
   },
   booking: {
     icon: 'car',
@@ -40,15 +35,11 @@ export const fleetUnsentResources: UnsentResources = {
     icon: 'water',
     tone: 'warning',
     getRecoveryAction: ({ item, navigation }) =>
-      item.effect === 'create'
-        ? {
-            label: t('common.edit'),
-            onPress: () =>
-              navigation.navigate('VehicleLogForm', {
-                vehicleId: getVehicleId(item),
-                logId: item.recordId,
-              }),
-          }
-        : undefined,
+      buildEditAction(item, () =>
+        navigation.navigate('VehicleLogForm', {
+          vehicleId: getVehicleId(item),
+          logId: item.recordId,
+        }),
+      ),
   },
 };

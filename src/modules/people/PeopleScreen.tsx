@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -6,13 +7,14 @@ import { DirectoryScreen } from '../../components/directory/DirectoryScreen';
 import type { ListSection } from '../../components/lists/list-entries';
 import { useDirectory } from '../../contexts/domain';
 import { PersonRow } from './components/PersonRow';
+import type { PeopleRoutes } from './routes';
 
 const NO_TEAM_FILTER = 'everyone';
 
-export function PeopleScreen(): ReactElement {
+export function PeopleScreen({ route }: StaticScreenProps<PeopleRoutes['People']>): ReactElement {
   const { t } = useTranslation();
   const { teams } = useDirectory();
-  const [teamFilter, setTeamFilter] = useState(NO_TEAM_FILTER);
+  const [teamFilter, setTeamFilter] = useState(route.params?.teamId ?? NO_TEAM_FILTER);
   const selectedTeam = teams.find(({ id }) => id === teamFilter);
 
   function buildSections(entries: DirectoryEntry[]): ListSection<DirectoryEntry>[] {

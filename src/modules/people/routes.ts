@@ -1,4 +1,4 @@
 export type PeopleRoutes = {
-  People: undefined;
+  People: { teamId: string } | undefined;
   PersonDetail: { userId: string };
 };

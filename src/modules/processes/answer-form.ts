@@ -78,3 +78,17 @@ export function createAnswerFormSchema(fields: ProcessField[]): z.ZodType<Proces
       Object.fromEntries(fields.map((field) => [field.key, values[getValueName(field)] ?? null])),
     );
 }
+
+/** The last date that is answered above `field`, such as the first day of a leave for its last day. */
+export function findPrecedingDate(
+  fields: ProcessField[],
+  field: ProcessField,
+  values: AnswerFormValues,
+): string | undefined {
+  return fields
+    .slice(0, fields.indexOf(field))
+    .filter(({ type }) => type === 'date')
+    .map((dateField) => values[getValueName(dateField)])
+    .filter(Boolean)
+    .at(-1);
+}

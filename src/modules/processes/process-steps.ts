@@ -19,6 +19,8 @@ interface TimelineContext {
   directory: DirectoryLookup;
   userId: string;
   now: Date;
+  /** The server refused to start the process, so no step is waiting. */
+  isStartRefused?: boolean;
 }
 
 export function hasApproverLeft({ approverId }: ProcessStep, directory: DirectoryLookup): boolean {
@@ -74,8 +76,9 @@ function describeHistoryEntry(
 ): string {
   const name = directory.getMemberName(actorId);
   const approverName = approverId && directory.getMemberName(approverId);
+  const eventName = type === 'reassigned' && approverId === actorId ? 'takenOver' : type;
   return joinCaption(
-    t(`processes.history.${type}`, { name, approverName }),
+    t(`processes.history.${eventName}`, { name, approverName }),
     formatTimestamp(createdAt, now),
   );
 }
@@ -86,8 +89,8 @@ function describeStep(
   context: TimelineContext,
 ): Omit<TimelineEntry, 'key' | 'title'> {
   const { status, currentStep, startedBy, waitingSince } = process;
-  const { directory, userId, now } = context;
-  if (step.order > currentStep) {
+  const { directory, userId, now, isStartRefused } = context;
+  if (isStartRefused || step.order > currentStep) {
     const approver = describeApprover(step, directory, { isOwnProcess: startedBy === userId });
     return {
       state: 'upcoming',

@@ -1,15 +1,8 @@
-import { t } from 'i18next';
 import { z } from 'zod';
-import type { Action } from '../../components/Button';
 import { PROCESS_TILES } from '../../components/processes/process-appearance';
-import type { UnsentResources } from '../../components/sync/unsent-resource';
-import type { OutboxItem } from '../../offline/outbox-item';
+import { buildEditAction, type UnsentResources } from '../../components/sync/unsent-resource';
 
 const unsentProcessSchema = z.object({ templateId: z.string() });
-
-function buildEditAction(item: OutboxItem, onPress: () => void): Action | undefined {
-  return item.effect === 'create' ? { label: t('common.edit'), onPress } : undefined;
-}
 
 export const processUnsentResources: UnsentResources = {
   process: {

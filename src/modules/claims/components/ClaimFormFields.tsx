@@ -53,6 +53,7 @@ export function ClaimFormFields({ form }: { form: Form<ClaimFormValues> }): Reac
         {...form.getTextProps('description')}
         label={t('claims.fields.description')}
         placeholder={t('claims.form.descriptionPlaceholder')}
+        isWrapping
         returnKeyType="done"
       />
       <Card>

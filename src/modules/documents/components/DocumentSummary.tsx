@@ -16,6 +16,8 @@ import { useOfflineCopy } from '../useOfflineCopy';
 import { useOpenDocument } from '../useOpenDocument';
 import { DownloadRow } from './DownloadRow';
 
+const MAX_LARGE_NAME_LENGTH = 40;
+
 /** A document's name, with the controls that open it and keep it offline. */
 export function DocumentSummary({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation();
@@ -24,12 +26,13 @@ export function DocumentSummary({ document }: { document: Document }): ReactElem
     document,
   );
   const openDocument = useOpenDocument(document);
+  const nameVariant = document.name.length > MAX_LARGE_NAME_LENGTH ? 'headline' : 'title';
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
         <IconTile {...getFileAppearance(document)} />
         <View style={styles.texts}>
-          <Text role="heading" variant="title" selectable>
+          <Text role="heading" variant={nameVariant} selectable>
             {document.name}
           </Text>
           <Text color="textMuted">

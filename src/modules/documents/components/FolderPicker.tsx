@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/lists/CardList';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/screen/Screen';
+import { Text } from '../../../components/Text';
 import { useMoveForm, type MovedEntry } from '../useMoveForm';
 import { Breadcrumbs } from './Breadcrumbs';
 import { FolderRow } from './FolderRow';
@@ -25,6 +26,11 @@ export function FolderPicker({ entry }: { entry: MovedEntry }): ReactElement {
       footer={
         <>
           {form.submitError !== undefined && <Notice tone="danger" message={form.submitError} />}
+          {form.isTargetUnchanged && (
+            <Text variant="caption" color="textMuted" isCentered>
+              {t('documents.move.currentFolderHint')}
+            </Text>
+          )}
           <Button
             label={t('documents.move.submit')}
             isDisabled={form.isTargetUnchanged}

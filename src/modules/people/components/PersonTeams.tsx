@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTeamUserIds } from '../../../components/directory/directory-entries';
@@ -11,6 +12,7 @@ import { joinCaption } from '../../../utils/text';
 
 export function PersonTeams({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const teams = useDirectory().teams.filter((team) => getTeamUserIds(team).has(userId));
   return (
     <>
@@ -28,6 +30,8 @@ export function PersonTeams({ userId }: { userId: string }): ReactElement {
                 t('people.count', { count: getTeamUserIds(team).size }),
               )}
               leading={<IconTile icon="people" tone="accent" />}
+              hasChevron
+              onPress={() => navigation.navigate('People', { teamId: team.id })}
             />
           ))}
         </Card>

@@ -7,19 +7,14 @@ import { ChipGroup, type ChipOption } from '../../../components/ChipGroup';
 import { Field } from '../../../components/forms/Field';
 import { TextField } from '../../../components/forms/TextField';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
-import { PickerField } from './PickerField';
+import { PickerField, type PickerFieldProps } from './PickerField';
 
 const MAX_CHIP_COUNT = 6;
 const MAX_CHIP_LABEL_LENGTH = 16;
 // The `numeric` keypad has a minus sign only on Android.
 const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-interface AnswerFieldProps {
-  field: ProcessField;
-  value: string;
-  error: string | undefined;
-  onChange: (value: string) => void;
-}
+type AnswerFieldProps = Omit<PickerFieldProps, 'label'>;
 
 function canShowAsChips(options: string[]): boolean {
   return (
@@ -29,8 +24,9 @@ function canShowAsChips(options: string[]): boolean {
 }
 
 /** The control for one field of a template, chosen by the field's type. */
-export function AnswerField({ field, value, error, onChange }: AnswerFieldProps): ReactElement {
+export function AnswerField(props: AnswerFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { field, value, error, onChange } = props;
   const { type, required, options } = field;
   const label = required ? field.label : t('processes.start.optionalLabel', { label: field.label });
 
@@ -69,9 +65,7 @@ export function AnswerField({ field, value, error, onChange }: AnswerFieldProps)
     return renderChips(options.map((option) => ({ value: option, label: option })));
   }
   if (type === 'choice' || type === 'date') {
-    return (
-      <PickerField field={field} label={label} value={value} error={error} onChange={onChange} />
-    );
+    return <PickerField {...props} label={label} />;
   }
   return (
     <TextField

@@ -13,10 +13,12 @@ import { Touchable } from '../../../components/Touchable';
 import { formatDay, formatIsoDate, parseDate } from '../../../i18n/format-dates';
 import { createStyles, radius, sizes, spacing } from '../../../theme';
 
-interface PickerFieldProps {
+export interface PickerFieldProps {
   field: ProcessField;
   label: string;
   value: string;
+  /** Where the picker of an empty date opens (YYYY-MM-DD). By default, today. */
+  defaultDate?: string;
   error: string | undefined;
   onChange: (value: string) => void;
 }
@@ -26,6 +28,7 @@ export function PickerField({
   field,
   label,
   value,
+  defaultDate = formatIsoDate(new Date()),
   error,
   onChange,
 }: PickerFieldProps): ReactElement {
@@ -70,7 +73,7 @@ export function PickerField({
         <DatePickerSheet
           {...sheetProps}
           mode="date"
-          value={isEmpty ? new Date() : parseDate(value)}
+          value={parseDate(value || defaultDate)}
           onChange={(date) => onChange(formatIsoDate(date))}
         />
       )}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useProcessComments, type Process } from '../../../api/processes/process-queries';
 import { buildProcessCommentCreate } from '../../../api/processes/process-writes';
 import { useDomainScope } from '../../../api/scope';
+import { hasStalledCreate } from '../../../api/writes';
 import { CommentSection } from '../../../components/comments/CommentSection';
 import { Composer } from '../../../components/comments/Composer';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
@@ -39,6 +40,7 @@ export function ProcessDetail({ process, onRefresh }: ProcessDetailProps): React
   // The process when the sheet opened, so that a refetch can't move the reassignment to another step.
   const [reassignedProcess, setReassignedProcess] = useState<Process>();
   const { canDecide, canReassign } = process.permissions;
+  const isStartRefused = hasStalledCreate(scope, process.id);
   const reassignAction = {
     label: t('processes.reassign.action'),
     onPress: () => setReassignedProcess(process),
@@ -55,7 +57,9 @@ export function ProcessDetail({ process, onRefresh }: ProcessDetailProps): React
   return (
     <Screen
       title={t('processes.detailTitle')}
-      headerRight={<ProcessMenu process={process} onReassign={reassignAction.onPress} />}
+      headerRight={
+        !isStartRefused && <ProcessMenu process={process} onReassign={reassignAction.onPress} />
+      }
       hasScrollingInputs
       footer={
         <>
@@ -82,7 +86,14 @@ export function ProcessDetail({ process, onRefresh }: ProcessDetailProps): React
           <AnswerList process={process} />
         </View>
         <SectionHeader title={t('processes.steps')} />
-        <Timeline entries={buildStepTimeline(process, { directory, userId: scope.userId, now })} />
+        <Timeline
+          entries={buildStepTimeline(process, {
+            directory,
+            userId: scope.userId,
+            now,
+            isStartRefused,
+          })}
+        />
         <CommentSection comments={comments} commentCount={process.commentCount} />
         {canDecide && <View style={styles.composer}>{composer}</View>}
       </ScrollContent>

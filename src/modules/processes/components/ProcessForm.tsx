@@ -13,7 +13,12 @@ import { Text } from '../../../components/Text';
 import { Timeline } from '../../../components/Timeline';
 import { useDirectory } from '../../../contexts/domain';
 import { useWrites } from '../../../hooks/useWrites';
-import { createAnswerFormSchema, getAnswerValues, getValueName } from '../answer-form';
+import {
+  createAnswerFormSchema,
+  findPrecedingDate,
+  getAnswerValues,
+  getValueName,
+} from '../answer-form';
 import { describeApprover } from '../process-steps';
 import { AnswerField } from './AnswerField';
 
@@ -74,6 +79,7 @@ export function ProcessForm({
             key={valueName}
             field={field}
             value={form.values[valueName] ?? ''}
+            defaultDate={findPrecedingDate(fields, field, form.values)}
             error={form.getError(valueName)}
             onChange={(value) => form.setValues({ [valueName]: value })}
           />

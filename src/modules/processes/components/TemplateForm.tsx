@@ -61,6 +61,7 @@ export function TemplateForm({ initialValues, template }: TemplateFormProps): Re
         {...form.getTextProps('name')}
         label={t('processTemplates.name')}
         placeholder={t('processTemplates.namePlaceholder')}
+        isWrapping
         autoFocus={initialValues.name === ''}
         returnKeyType="done"
       />

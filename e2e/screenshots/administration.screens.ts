@@ -56,6 +56,12 @@ test('a removed member and a lost role', async ({ app, company }) => {
   await api.delete(`/members/${company.member.userId}`);
   await app.openHome(company.admin);
   await app.openModule('Administration');
+  await captureScreen(app, 'administration-long-names');
+
+  await app.pressButton(/^Name/);
+  await captureScreen(app, 'administration-rename-sheet');
+
+  await app.pressButton('Save');
   await app.pressButton(/^Members and roles/);
   await app.pressButton(/^Mia Novak/);
   await captureScreen(app, 'administration-member-restore');

@@ -49,6 +49,10 @@ test('review and payment', async ({ app }) => {
   await app.pressButton('Select all');
   await captureScreen(app, 'claims-payable');
 
+  await app.pressButton('Mark as paid');
+  await captureScreen(app, 'claims-payment-confirmation');
+
+  await app.answerConfirmation('Cancel');
   await app.selectOption('Decided');
   await app.waitForContent();
   await captureScreen(app, 'claims-decided');
@@ -62,6 +66,18 @@ test('review and payment', async ({ app }) => {
   await app.pressButton('Reject');
   await app.pressButton('Reject claim');
   await captureScreen(app, 'claims-reject-sheet');
+});
+
+test('approving a long claim', async ({ app, company }) => {
+  const api = await company.connectAs(company.member);
+  await createClaim(api, { amount: '99999.99', description: LONG_DESCRIPTION, isSubmitted: true });
+  await app.openHome(company.manager);
+  await app.openModule('Reimbursements');
+  await app.selectOption('To review');
+  await captureScreen(app, 'claims-review-long-names');
+
+  await app.pressButton('Approve');
+  await captureScreen(app, 'claims-approve-sheet');
 });
 
 test('empty, invalid and offline', async ({ app, company }) => {

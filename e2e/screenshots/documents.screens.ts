@@ -114,3 +114,18 @@ test('long names, transfers and offline states', async ({ app, company }) => {
   await app.pressButton('Offline downloads');
   await captureScreen(app, 'documents-downloads');
 });
+
+test('managing a folder', async ({ app }) => {
+  await openDemoDocuments(app);
+  await openFolder(app, 'Policies');
+  await app.pressButton('More actions');
+  await captureScreen(app, 'documents-folder-menu');
+
+  await app.pressButton('Move');
+  await captureScreen(app, 'documents-folder-move');
+
+  await app.pressButton('Close');
+  await app.runMenuAction('Rename or change access');
+  await app.pressButton(/^Open to/);
+  await captureScreen(app, 'documents-folder-access-sheet');
+});

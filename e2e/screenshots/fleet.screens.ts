@@ -48,6 +48,10 @@ test('fleet forms', async ({ app, company }) => {
   await app.pressButton(new RegExp(`^${LONG_PLATE}`));
   await captureScreen(app, 'fleet-vehicle-long-names');
 
+  await app.pressButton('Book vehicle');
+  await captureScreen(app, 'fleet-booking-form');
+  await app.pressButton('Close');
+
   await app.pressButton('Drive now');
   await captureScreen(app, 'fleet-drive-now');
   await app.pressButton('Close');
@@ -94,4 +98,19 @@ test('fleet offline, pending and rejected', async ({ app, company }) => {
   await app.pressButton('Change times');
   await expect(app.getButton('Use it')).toBeVisible();
   await captureScreen(app, 'fleet-booking-form-overlap');
+});
+
+test('a large fleet and a log entry', async ({ app, company }) => {
+  const plates = Array.from({ length: 8 }, (_value, index) => `WL-10${index}-KT`);
+  await Promise.all(plates.map((plate) => createVehicle(company, { plate })));
+  await createVehicle(company, { plate: LONG_PLATE, model: LONG_MODEL, odometerKm: 1_204_500 });
+  await app.openHome(company.admin);
+  await app.openModule('Fleet');
+  await captureScreen(app, 'fleet-list-long-names');
+
+  await app.pressButton(new RegExp(`^${LONG_PLATE}`));
+  await logFuel(app, { amount: '71.20', litres: '41.75' });
+  await app.pressButton(/^Fuel · 41/);
+  await app.pressButton('More actions');
+  await captureScreen(app, 'fleet-log-menu');
 });

@@ -1,5 +1,4 @@
-import { buildListKey, type ListData } from '../../offline/query-cache';
-import { prefetchList, type ListDefinition } from '../lists';
+import { getCachedRecords, prefetchList, type ListDefinition } from '../lists';
 import type { DomainScope } from '../scope';
 import { defineCurrentBookingList, defineTripList } from './booking-queries';
 import { defineLogList } from './vehicle-log-queries';
@@ -12,10 +11,7 @@ async function prefetchItems<Item>(
   definition: ListDefinition<Item>,
 ): Promise<Item[]> {
   await prefetchList(scope, definition);
-  const data = scope.account.queryClient.getQueryData<ListData<Item>>(
-    buildListKey(scope.domainId, definition.resourceType, definition),
-  );
-  return data?.pages.flatMap((page) => page.items) ?? [];
+  return getCachedRecords(scope, definition);
 }
 
 /** Caches the fleet, with the latest logs and trips of some vehicles: first those that the user drives. */

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import type { RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -11,7 +11,11 @@ import type { PeopleRoutes } from './routes';
 
 const NO_TEAM_FILTER = 'everyone';
 
-export function PeopleScreen({ route }: StaticScreenProps<PeopleRoutes['People']>): ReactElement {
+export function PeopleScreen({
+  route,
+}: {
+  route: RouteProp<PeopleRoutes, 'People'>;
+}): ReactElement {
   const { t } = useTranslation();
   const { teams } = useDirectory();
   const [teamFilter, setTeamFilter] = useState(route.params?.teamId ?? NO_TEAM_FILTER);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import type { ProcessField } from '../../../api/processes/template-queries';
 import { Card } from '../../../components/Card';
 import { ChipGroup, type ChipOption } from '../../../components/ChipGroup';
 import { Field } from '../../../components/forms/Field';

@@ -48,7 +48,8 @@ test('folders and a document', async ({ app }) => {
   await app.getField('Name').fill('Risk-assessment.pdf');
   await app.pressButton('Save');
   await captureScreen(app, 'documents-rename-invalid');
-  await dismissSheet(app);
+  await app.pressButton('Close');
+  await app.answerConfirmation('Discard');
 
   await app.runMenuAction('Move');
   await captureScreen(app, 'documents-move');

@@ -1,10 +1,10 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Button } from '../Button';
 import { TextField, type TextFieldProps } from '../forms/TextField';
 import { useForm } from '../forms/useForm';
-import { Sheet, type SheetProps } from './Sheet';
+import { InputSheet, type InputSheetContentProps } from './InputSheet';
+import type { SheetProps } from './Sheet';
 
 interface TextPromptProps extends SheetProps {
   field: TextFieldProps;
@@ -26,7 +26,7 @@ function TextPrompt({
   onSubmit,
   onClose,
   onDirtyChange,
-}: TextPromptProps & { onDirtyChange: (isDirty: boolean) => void }): ReactElement {
+}: TextPromptProps & InputSheetContentProps): ReactElement {
   const form = useForm({
     initialValues: { text: initialText },
     schema: z.object({ text: schema }),
@@ -60,24 +60,15 @@ function TextPrompt({
 export function TextPromptSheet({
   children,
   ...promptProps
-}: PropsWithChildren<TextPromptProps>): ReactElement | null {
-  const [isDirty, setIsDirty] = useState(false);
-  const [isKeyboardClosing, setIsKeyboardClosing] = useState(KeyboardController.isVisible);
-
-  // A sheet rises on the keyboard's show event, which Android omits when the keyboard stays open.
-  useEffect(() => {
-    if (isKeyboardClosing) {
-      void KeyboardController.dismiss().then(() => setIsKeyboardClosing(false));
-    }
-  }, [isKeyboardClosing]);
-
-  if (isKeyboardClosing) {
-    return null;
-  }
+}: PropsWithChildren<TextPromptProps>): ReactElement {
   return (
-    <Sheet title={promptProps.title} isDirty={isDirty} onClose={promptProps.onClose}>
-      <TextPrompt {...promptProps} onDirtyChange={setIsDirty} />
-      {children}
-    </Sheet>
+    <InputSheet title={promptProps.title} onClose={promptProps.onClose}>
+      {(contentProps) => (
+        <>
+          <TextPrompt {...promptProps} {...contentProps} />
+          {children}
+        </>
+      )}
+    </InputSheet>
   );
 }

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { TextField } from '../../../components/forms/TextField';
-import { Sheet } from '../../../components/sheets/Sheet';
+import { InputSheet, type InputSheetContentProps } from '../../../components/sheets/InputSheet';
 import { createChecklistTextSchema } from '../task-form';
 
 interface ChecklistAddProps {
@@ -13,11 +13,16 @@ interface ChecklistAddProps {
 }
 
 // The text state lives inside the sheet's portal, which delivers changed props one render late.
-function ChecklistAddForm({ onAdd, onClose }: ChecklistAddProps): ReactElement {
+function ChecklistAddForm({
+  onAdd,
+  onClose,
+  onDirtyChange,
+}: ChecklistAddProps & InputSheetContentProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const [lastAddedText, setLastAddedText] = useState<string>();
+  useEffect(() => onDirtyChange(text.trim() !== ''), [text, onDirtyChange]);
 
   function handleTextChange(newText: string): void {
     setText(newText);
@@ -72,8 +77,8 @@ function ChecklistAddForm({ onAdd, onClose }: ChecklistAddProps): ReactElement {
 export function ChecklistAddSheet(formProps: ChecklistAddProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('tasks.checklist.addTitle')} onClose={formProps.onClose}>
-      <ChecklistAddForm {...formProps} />
-    </Sheet>
+    <InputSheet title={t('tasks.checklist.addTitle')} onClose={formProps.onClose}>
+      {(contentProps) => <ChecklistAddForm {...formProps} {...contentProps} />}
+    </InputSheet>
   );
 }

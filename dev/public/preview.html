@@ -39,6 +39,11 @@
       div:has(+ div > h1[aria-level]) {
         min-width: auto;
       }
+      /* A covered screen keeps its layout on a phone. Without one, a list mounts all of its rows. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       dialog {
         width: min(320px, 86vw);
         padding: 0;

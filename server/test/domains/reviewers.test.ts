@@ -30,4 +30,13 @@ describe('findReviewerIds', () => {
 
     expect(reviewerIds.sort()).toEqual(expectedNames.map((name) => people[name].userId).sort());
   });
+
+  it('replaces a disabled team manager with the other managers', async () => {
+    const { admin, teamManager, teamMember, otherManager } = await createPeople();
+    await teamManager.user.update({ disabledAt: new Date() });
+
+    const reviewerIds = await findReviewerIds(admin.domainId, teamMember.userId);
+
+    expect(reviewerIds.sort()).toEqual([admin.userId, otherManager.userId].sort());
+  });
 });

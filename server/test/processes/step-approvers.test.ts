@@ -107,3 +107,14 @@ describe('a step whose named approver was removed', () => {
     expect(response.body.status).toBe('approved');
   });
 });
+
+describe('a disabled admin', () => {
+  it('does not stop the only other admin from deciding their own step', async () => {
+    const starter = await createMember({ role: 'admin' });
+    const { user } = await createMember({ domain: starter.domain, role: 'admin' });
+    await user.update({ disabledAt: new Date() });
+    const { path } = await createProcess({ starter, approvers: ['admin'] });
+
+    expect((await starter.client.post(`${path}/approve`, { expectedStep: 1 })).status).toBe(200);
+  });
+});

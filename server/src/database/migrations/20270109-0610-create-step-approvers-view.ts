@@ -14,7 +14,7 @@ export const createStepApproversView = defineSqlMigration({
       JOIN memberships AS approver
         ON approver.domain_id = starter.domain_id AND approver.user_id <> starter.user_id
       JOIN (VALUES ('member'), ('admin')) AS step (role) ON step.role IN ('member', approver.role)
-      WHERE approver.active
+      WHERE approver.active AND approver.user_id NOT IN (SELECT id FROM disabled_users)
     )
     -- A role selects the people other than the starter who qualify for it.
     SELECT * FROM role_holders
@@ -33,6 +33,6 @@ export const createStepApproversView = defineSqlMigration({
     SELECT starter.domain_id, starter.user_id, approver.user_id::text, approver.user_id
     FROM memberships AS starter
     JOIN memberships AS approver ON approver.domain_id = starter.domain_id
-    WHERE approver.active;`,
+    WHERE approver.active AND approver.user_id NOT IN (SELECT id FROM disabled_users);`,
   down: 'DROP VIEW step_approvers',
 });

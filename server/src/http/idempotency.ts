@@ -1,9 +1,14 @@
 import { createHash } from 'node:crypto';
 import type { Request } from 'express';
-import { executeStatement, selectRows } from '../database/connection.js';
+import { executeStatement, runInTransaction, selectRows } from '../database/connection.js';
 import { ApiError, createValidationError } from './errors.js';
 
 export const IDEMPOTENCY_KEY_PATTERN = /^[\x21-\x7e]{1,200}$/;
+
+interface StoredWrite {
+  requestHash: string;
+  responseBody: string | null;
+}
 
 function hashRequest(request: Request): string {
   return createHash('sha256')
@@ -11,29 +16,18 @@ function hashRequest(request: Request): string {
     .digest('base64url');
 }
 
-async function findStoredResponse(
-  userId: string,
-  key: string,
-  requestHash: string,
-): Promise<string | null> {
-  const [stored] = await selectRows<{ responseBody: string | null }>(
-    `SELECT response_body AS "responseBody" FROM idempotency_keys
-     WHERE user_id = $userId AND key = $key AND request_hash = $requestHash`,
-    { userId, key, requestHash },
+async function findStoredWrite(userId: string, key: string): Promise<StoredWrite | undefined> {
+  const [storedWrite] = await selectRows<StoredWrite>(
+    `SELECT request_hash AS "requestHash", response_body AS "responseBody" FROM idempotency_keys
+     WHERE user_id = $userId AND key = $key`,
+    { userId, key },
   );
-  if (!stored) {
-    throw new ApiError(
-      422,
-      'idempotency_key_reused',
-      `Idempotency-Key ${key} was used for a different request`,
-    );
-  }
-  return stored.responseBody;
+  return storedWrite;
 }
 
 /**
- * Calls `performWrite` at most once per user and Idempotency-Key, and returns its serialized
- * response. It must run inside the write's transaction, so that the key commits with the write.
+ * Runs `performWrite` in a transaction that commits at most once per user and Idempotency-Key, and
+ * returns the serialized response of the write that committed.
  */
 export async function runIdempotently(
   request: Request,
@@ -42,7 +36,7 @@ export async function runIdempotently(
 ): Promise<string | null> {
   const key = request.get('Idempotency-Key');
   if (key === undefined) {
-    return performWrite();
+    return runInTransaction(performWrite);
   }
   if (!IDEMPOTENCY_KEY_PATTERN.test(key)) {
     throw createValidationError([
@@ -50,21 +44,31 @@ export async function runIdempotently(
     ]);
   }
 
-  // A concurrent duplicate blocks on this insert until the first transaction ends.
   const requestHash = hashRequest(request);
-  const insertedRows = await selectRows(
-    `INSERT INTO idempotency_keys (user_id, key, request_hash) VALUES ($userId, $key, $requestHash)
-     ON CONFLICT DO NOTHING RETURNING key`,
-    { userId, key, requestHash },
-  );
-  if (insertedRows.length === 0) {
-    return findStoredResponse(userId, key, requestHash);
+  try {
+    return await runInTransaction(async () => {
+      const responseBody = await performWrite();
+      // A concurrent duplicate blocks on this insert until the first transaction ends.
+      await executeStatement(
+        `INSERT INTO idempotency_keys (user_id, key, request_hash, response_body)
+         VALUES ($userId, $key, $requestHash, $responseBody)`,
+        { userId, key, requestHash, responseBody },
+      );
+      return responseBody;
+    });
+  } catch (error) {
+    // A replay is always rolled back: either its write is refused, or its key already exists.
+    const storedWrite = await findStoredWrite(userId, key);
+    if (!storedWrite) {
+      throw error;
+    }
+    if (storedWrite.requestHash !== requestHash) {
+      throw new ApiError(
+        422,
+        'idempotency_key_reused',
+        `Idempotency-Key ${key} was used for a different request`,
+      );
+    }
+    return storedWrite.responseBody;
   }
-
-  const responseBody = await performWrite();
-  await executeStatement(
-    'UPDATE idempotency_keys SET response_body = $responseBody WHERE user_id = $userId AND key = $key',
-    { userId, key, responseBody },
-  );
-  return responseBody;
 }

@@ -1,7 +1,6 @@
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import type { ZodOpenApiOperationObject } from 'zod-openapi';
-import { runInTransaction } from '../database/connection.js';
 import { retryOnDeadlock } from '../database/deadlock-retry.js';
 import type { Services } from '../services.js';
 import type { CallerSession } from './access-token.js';
@@ -113,9 +112,7 @@ async function respondAsUser(
   const createResponseBody = async (): Promise<string | null> =>
     serializeResult(definition, await callHandler());
   const responseBody = isIdempotentWrite(definition)
-    ? await retryOnDeadlock(() =>
-        runInTransaction(() => runIdempotently(request, userId, createResponseBody)),
-      )
+    ? await retryOnDeadlock(() => runIdempotently(request, userId, createResponseBody))
     : await createResponseBody();
   sendResponse(response, definition.status, responseBody);
 }

@@ -15,6 +15,15 @@ describe('Idempotency-Key', () => {
     expect(await postTask(member)).toMatchObject({ status: 201, body: firstResponse.body });
   });
 
+  it('answers a replay that would be refused as a new write', async () => {
+    const member = await createMember();
+    const body = { id: randomUUID(), title: 'Task' };
+
+    const responses = await Promise.all([1, 2, 3].map(() => postTask(member, body)));
+
+    expect(responses.map((response) => response.status)).toEqual([201, 201, 201]);
+  });
+
   it('applies concurrent duplicates once', async () => {
     const member = await createMember();
 

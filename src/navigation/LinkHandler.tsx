@@ -5,7 +5,7 @@ import {
   type NavigationHelpers,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import type { Account } from '../api/account';
@@ -14,6 +14,7 @@ import { buildMarkRead } from '../api/notifications/notification-reads';
 import { DOMAINS_KEY } from '../api/query-keys';
 import { useAccount } from '../api/scope';
 import { queueWrite } from '../api/writes';
+import { OpenSheetsContext } from '../components/sheets/open-sheets';
 import { useDomainSelection } from '../contexts/domain';
 import { usePendingLink, type PendingLink } from '../contexts/pending-link';
 import { useSession } from '../contexts/session';
@@ -61,12 +62,16 @@ export function LinkHandler({ navigation }: { navigation: StackNavigation }): nu
   const { pendingLink, setPendingLink } = usePendingLink();
   const { preventedRoutes } = usePreventRemoveContext();
   const sheets = useBottomSheetModal();
+  const openSheetsStore = useContext(OpenSheetsContext);
   const requestConfirmation = useConfirmation();
 
-  async function confirmLeavingDomain(): Promise<boolean> {
+  /** A link closes the open sheets, and switching the domain closes the open forms too. */
+  async function confirmLosingEdits(isSwitchingDomain: boolean): Promise<boolean> {
     const hasEditedForm = Object.values(preventedRoutes).some((route) => route.preventRemove);
+    const hasEditedSheet = openSheetsStore.getState().sheets.some((sheet) => sheet.isDirty);
+    const isLosingEdits = hasEditedSheet || (isSwitchingDomain && hasEditedForm);
     return (
-      !hasEditedForm ||
+      !isLosingEdits ||
       requestConfirmation({
         title: t('common.form.discardTitle'),
         message: t('notifications.link.discardMessage'),
@@ -77,15 +82,17 @@ export function LinkHandler({ navigation }: { navigation: StackNavigation }): nu
   }
 
   const openLink = useEffectEvent(async (link: PendingLink) => {
-    if (link.domainId === currentDomain?.id) {
+    const isSwitchingDomain = link.domainId !== currentDomain?.id;
+    if (!(await hasMembership(account, link.domainId))) {
+      showToast({ message: t('notifications.link.unknownDomain'), isError: true });
+    } else if (await confirmLosingEdits(isSwitchingDomain)) {
+      if (isSwitchingDomain) {
+        return selectDomain(link.domainId);
+      }
       // An open sheet would stay on top, and seem to belong to the linked record.
       sheets.dismissAll();
       pushRoute(navigation, link.record ? getRecordRoute(link.record) : NOTIFICATIONS_ROUTE);
       markLinkRead(account, link);
-    } else if (!(await hasMembership(account, link.domainId))) {
-      showToast({ message: t('notifications.link.unknownDomain'), isError: true });
-    } else if (await confirmLeavingDomain()) {
-      return selectDomain(link.domainId);
     }
     setPendingLink(undefined);
   });

@@ -60,6 +60,18 @@ it('keeps an edited form when the user declines to switch domain', async () => {
   expect(screen.getByDisplayValue('Half typed')).toBeOnTheScreen();
 });
 
+it('keeps the text of an edited sheet when the user declines to open a link', async () => {
+  const { services } = await renderTwoDomains();
+  services.showConfirmation.mockResolvedValue(false);
+  await pressButton('Norfield Services, switch domain');
+  await pressButton('Join with code');
+  await fillField('Invite code', 'HALF');
+
+  await emitDeviceEvent(services.emitLink, TASK_LINK);
+
+  expect(screen.getByDisplayValue('HALF')).toBeOnTheScreen();
+});
+
 it('explains a link into an unknown domain', async () => {
   const { services } = await renderTwoDomains();
 

@@ -18,7 +18,7 @@ import { createStyles, radius, spacing } from '../../theme';
 import { Button, type Action } from '../Button';
 import { useDiscardConfirmation } from '../forms/useDiscardConfirmation';
 import { Text } from '../Text';
-import { registerOpenSheet } from './open-sheets';
+import { useOpenSheetRegistration } from './open-sheets';
 import { IsInSheetContext } from './sheet-context';
 import { SheetBackdrop } from './SheetBackdrop';
 
@@ -59,7 +59,7 @@ export function Sheet({
   title,
   onClose,
   isTall,
-  isDirty,
+  isDirty = false,
   action,
   children,
 }: PropsWithChildren<SheetFrameProps>): ReactElement {
@@ -68,7 +68,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const confirmDiscard = useDiscardConfirmation();
 
-  useEffect(() => registerOpenSheet(), []);
+  useOpenSheetRegistration(isDirty);
 
   useEffect(() => {
     const modal = modalRef.current;

@@ -1,17 +1,22 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useHasOpenSheet } from './open-sheets';
+import { useStore } from 'zustand';
+import { createOpenSheetsStore, OpenSheetsContext } from './open-sheets';
 
 /** Hosts the sheets above its children. TalkBack ignores `aria-modal`, so it also hides those from it. */
 export function SheetProvider({ children }: PropsWithChildren): ReactElement {
-  const isHidden = useHasOpenSheet() && Platform.OS === 'android';
+  const [openSheetsStore] = useState(createOpenSheetsStore);
+  const hasOpenSheet = useStore(openSheetsStore, ({ sheets }) => sheets.length > 0);
+  const isHidden = hasOpenSheet && Platform.OS === 'android';
   return (
-    <BottomSheetModalProvider>
-      <View aria-hidden={isHidden} collapsable={false} style={styles.screens}>
-        {children}
-      </View>
-    </BottomSheetModalProvider>
+    <OpenSheetsContext value={openSheetsStore}>
+      <BottomSheetModalProvider>
+        <View aria-hidden={isHidden} collapsable={false} style={styles.screens}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </OpenSheetsContext>
   );
 }
 

@@ -1,13 +1,23 @@
-import { createStore, useStore } from 'zustand';
+import { createContext, useContext, useEffect } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
-const openSheetCountStore = createStore<number>(() => 0);
-
-/** Counts a sheet as open until the returned function is called. */
-export function registerOpenSheet(): () => void {
-  openSheetCountStore.setState((count) => count + 1);
-  return () => openSheetCountStore.setState((count) => count - 1);
+interface OpenSheets {
+  sheets: { isDirty: boolean }[];
 }
 
-export function useHasOpenSheet(): boolean {
-  return useStore(openSheetCountStore, (count) => count > 0);
+export function createOpenSheetsStore(): StoreApi<OpenSheets> {
+  return createStore<OpenSheets>(() => ({ sheets: [] }));
+}
+
+/** The sheets that are open within the nearest SheetProvider. */
+export const OpenSheetsContext = createContext(createOpenSheetsStore());
+
+export function useOpenSheetRegistration(isDirty: boolean): void {
+  const store = useContext(OpenSheetsContext);
+  useEffect(() => {
+    const sheet = { isDirty };
+    store.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
+    return () =>
+      store.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== sheet) }));
+  }, [store, isDirty]);
 }

@@ -30,7 +30,7 @@ export const notifications = {
   },
   link: {
     unknownDomain: 'This is in a domain that is not in your list.',
-    discardMessage: 'This opens another domain, and what you entered has not been saved.',
+    discardMessage: 'Opening this closes what you are editing, which has not been saved.',
   },
   toggles: {
     tasks: { title: 'Tasks', description: 'Assignments and comments' },

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readCompanyServerUrl } from '../../api/server-address';
 import { Logo } from '../../components/Logo';
+import { SheetProvider } from '../../components/sheets/SheetProvider';
 import { Text } from '../../components/Text';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
@@ -35,7 +35,7 @@ export function SignInScreen({ onReady }: { onReady: () => void }): ReactElement
       style={[StyleSheet.absoluteFill, styles.screen, { paddingTop: insets.top }]}
     >
       <StatusBar style="light" />
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_CLEARANCE}
           bounces={false}
@@ -55,7 +55,7 @@ export function SignInScreen({ onReady }: { onReady: () => void }): ReactElement
             {storedServerUrl && <SignInForm storedServerUrl={storedServerUrl.value} />}
           </View>
         </KeyboardAwareScrollView>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </View>
   );
 }

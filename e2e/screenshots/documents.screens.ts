@@ -1,7 +1,7 @@
 import { createDocument, openFolder, uploadToOpenFolder } from '../support/documents';
 import { buildPdfFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, demoLogins } from './capture';
+import { captureScreen, demoLogins, dismissSheet } from './capture';
 
 const LONG_FOLDER_NAME = 'Riverside School refurbishment, phase two, mechanical and electrical';
 const LONG_FILE_NAME =
@@ -11,11 +11,6 @@ async function openDemoDocuments(app) {
   await app.openHome(demoLogins.manager, 'Norfield');
   await app.openModule('Documents');
   await app.waitForContent();
-}
-
-async function dismissSheet(app) {
-  await app.page.mouse.click(195, 20);
-  await expect(app.page.getByRole('dialog')).toBeHidden();
 }
 
 test('folders and a document', async ({ app }) => {

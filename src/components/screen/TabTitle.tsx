@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { sizes, spacing } from '../../theme';
 import { Chip } from '../Chip';
 import { SearchField, type SearchFieldProps } from '../forms/SearchField';
@@ -22,6 +24,7 @@ export function TabTitle({ title, titleAction, search }: TabTitleProps): ReactEl
     search?.onChangeText('');
     setIsSearching(false);
   }
+  useBackButton(handleSearchCancel, useIsFocused() && isSearching);
 
   if (search && isSearching) {
     return (

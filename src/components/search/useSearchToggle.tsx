@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { IconButton } from '../IconButton';
 import { SearchBar } from './SearchBar';
@@ -24,6 +26,7 @@ export function useSearchToggle(label: string): SearchToggle {
     setIsSearching(!isSearching);
     setTypedText('');
   }
+  useBackButton(handleToggle, useIsFocused() && isSearching);
 
   return {
     isSearching,

@@ -6,12 +6,9 @@ export const exportQuerySchema = z
     from: dateSchema,
     to: dateSchema.meta({ description: 'The last date, inclusive.' }),
     timeZone: timeZoneSchema,
-    decimalSeparator: z
-      .enum(['.', ','])
-      .default('.')
-      .meta({
-        description: 'With a comma, cells are separated by semicolons, as Excel then expects.',
-      }),
+    decimalSeparator: z.enum(['.', ',']).default('.').meta({
+      description: 'With a comma, cells are separated by semicolons, as Excel then expects.',
+    }),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], message: 'to must not be before from' });
 

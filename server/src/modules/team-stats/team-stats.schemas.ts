@@ -3,11 +3,9 @@ import { PRESENCES } from '../../database/models/user.js';
 import { idSchema, timeZoneSchema } from '../../http/schemas.js';
 
 export const teamStatsQuerySchema = z.object({
-  teamId: idSchema
-    .optional()
-    .meta({
-      description: 'Without it: everyone for an admin, and all of their teams for a manager.',
-    }),
+  teamId: idSchema.optional().meta({
+    description: 'Without it: everyone for an admin, and all of their teams for a manager.',
+  }),
   timeZone: timeZoneSchema,
   weekStartsOn: z.coerce
     .number()

@@ -5,6 +5,7 @@ import { IconCaption } from '../../../components/IconCaption';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SyncMark } from '../../../components/sync/SyncMark';
+import { Text } from '../../../components/Text';
 import type { Synced } from '../../../offline/pending-overlay';
 import { joinCaption } from '../../../utils/text';
 import { useTeamLookup } from '../useTeamLookup';
@@ -27,13 +28,20 @@ export function FolderRow({ folder, allFolders, onPress }: FolderRowProps): Reac
   const caption = folder.teamId ? (
     <IconCaption icon="people" text={joinCaption(describeAccess([folder.teamId]), contents)} />
   ) : (
-    contents
+    <Text variant="caption" color="textMuted">
+      {contents}
+    </Text>
   );
   return (
     <ListRow
       title={folder.name}
       leading={<IconTile icon="folder" tone="info" />}
-      subtitle={folder.syncState ? <SyncMark state={folder.syncState} /> : caption}
+      subtitle={
+        <>
+          {caption}
+          <SyncMark state={folder.syncState} />
+        </>
+      }
       hasChevron
       onPress={() => onPress(folder.id)}
     />

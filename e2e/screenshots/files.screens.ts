@@ -7,6 +7,8 @@ test('PDF viewer', async ({ app }) => {
   await app.pressButton(/^Inspect boiler/);
   await app.pressButton(/^certificate/);
   await expect(app.getButton('Share')).toBeVisible();
+  // Chromium's PDF viewer gives no signal when it has drawn the page.
+  await app.page.waitForTimeout(3000);
   await captureScreen(app, 'files-pdf');
 });
 

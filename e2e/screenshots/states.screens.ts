@@ -105,6 +105,8 @@ test('crash', async ({ app, company }) => {
   const malformedSummary = { claimTotals: { awaitingPayment: null } };
   await app.page.route('**/summary', (route) => route.fulfill({ json: malformedSummary }));
   await app.openHome(company.member);
+  // React logs the error that this test causes.
+  app.page.removeAllListeners('console');
   await app.openTab('More');
   await expect(app.getButton('Reload')).toBeVisible();
   await captureScreen(app, 'states-crash');

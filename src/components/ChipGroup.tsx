@@ -31,11 +31,15 @@ export function ChipGroup<Value extends string>({
   isScrollable,
 }: ChipGroupProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const chipOffsetsRef = useRef(new Map<Value, number>());
+  const chipOffsetsRef = useRef(new Map<Value | null, number>());
+
+  function scrollToChip(chipValue: Value | null): void {
+    const chipOffset = chipOffsetsRef.current.get(chipValue) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(chipOffset - SELECTED_CHIP_INSET, 0) });
+  }
 
   function handleSelect(newValue: Value): void {
-    const chipOffset = chipOffsetsRef.current.get(newValue) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(chipOffset - SELECTED_CHIP_INSET, 0) });
+    scrollToChip(newValue);
     onChange(newValue);
   }
 
@@ -61,6 +65,7 @@ export function ChipGroup<Value extends string>({
       <ScrollView
         ref={scrollRef}
         horizontal
+        onLayout={() => scrollToChip(value)}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrolling}

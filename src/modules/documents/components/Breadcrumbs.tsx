@@ -17,6 +17,7 @@ export function Breadcrumbs({ folderId, onSelect }: BreadcrumbsProps): ReactElem
   const { t } = useTranslation();
   const folders = useFolders();
   const scrollRef = useRef<ScrollView>(null);
+  const scrollToCurrentFolder = (): void => scrollRef.current?.scrollToEnd({ animated: false });
   const path = [
     { id: null, name: t('documents.title') },
     ...getFolderPath(folders.items, folderId),
@@ -28,7 +29,8 @@ export function Breadcrumbs({ folderId, onSelect }: BreadcrumbsProps): ReactElem
       role="navigation"
       aria-label={t('folders.path')}
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      onLayout={scrollToCurrentFolder}
+      onContentSizeChange={scrollToCurrentFolder}
       contentContainerStyle={styles.path}
     >
       {path.slice(0, -1).map(({ id, name }) => (

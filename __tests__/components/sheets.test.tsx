@@ -108,12 +108,10 @@ describe('on Android', () => {
 
   it('hides the screen behind a sheet from TalkBack', () => {
     renderWithServices(
-      <>
-        <SheetProvider>
-          <Text>Tasks</Text>
-        </SheetProvider>
+      <SheetProvider>
+        <Text>Tasks</Text>
         <Sheet title="Filter" onClose={jest.fn()} />
-      </>,
+      </SheetProvider>,
     );
 
     expect(screen.queryByText('Tasks')).toBeNull();

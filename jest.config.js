@@ -16,6 +16,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // With an empty cache, the entry test compiles the whole app.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
     // Only the entry point and the device layer differ between the platforms.

@@ -69,7 +69,8 @@ export function buildTaskUpdate(
     patch: { ...changes, ...(changes.status && getStatusInstants(changes.status, occurredAt)) },
     request: buildRequest('patch', TASK_PATH, {
       path: getTaskPath(task),
-      body: { ...changes, occurredAt },
+      // Without a status, occurredAt would overwrite that of an earlier, rejected status change.
+      body: changes.status ? { ...changes, occurredAt } : changes,
     }),
   };
 }

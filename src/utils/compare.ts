@@ -8,3 +8,17 @@ export function compareStrings(left: string, right: string): number {
 export function compareNames(left: string, right: string): number {
   return nameCollator.compare(left, right);
 }
+
+export function compareByStart<Item extends { id: string; startAt: string }>(
+  left: Item,
+  right: Item,
+): number {
+  return compareStrings(left.startAt, right.startAt) || compareStrings(left.id, right.id);
+}
+
+export function compareNewestFirst<Item extends { id: string; createdAt: string }>(
+  left: Item,
+  right: Item,
+): number {
+  return compareStrings(right.createdAt, left.createdAt) || compareStrings(right.id, left.id);
+}

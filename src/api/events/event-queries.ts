@@ -3,7 +3,7 @@ import { set } from 'date-fns/set';
 import { subMinutes } from 'date-fns/subMinutes';
 import { useMemo } from 'react';
 import { parseDate } from '../../i18n/format-dates';
-import { compareStrings } from '../../utils/compare';
+import { compareByStart } from '../../utils/compare';
 import { defineOwnBookingList } from '../fleet/booking-queries';
 import { LIMITS } from '../limits';
 import { prefetchList, useList, type ListDefinition, type ListResult } from '../lists';
@@ -48,10 +48,6 @@ export function getMonthPeriod(month: Date): { from: string; to: string } {
     from: new Date(Date.UTC(year, monthIndex, 1 - MONTH_PADDING_DAYS)).toISOString(),
     to: new Date(Date.UTC(year, monthIndex + 1, 1 + MONTH_PADDING_DAYS)).toISOString(),
   };
-}
-
-function compareByStart(left: CalendarEvent, right: CalendarEvent): number {
-  return compareStrings(left.startAt, right.startAt) || compareStrings(left.id, right.id);
 }
 
 /** The events of the month that contains `month`. The lists of adjacent months overlap. */

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { compareStrings } from '../../utils/compare';
+import { compareByStart, compareStrings } from '../../utils/compare';
 import { LIMITS } from '../limits';
 import { useList, type ListDefinition, type ListResult } from '../lists';
 import { useRecord, type RecordResult } from '../records';
@@ -15,10 +15,6 @@ interface InstantRange {
 }
 
 const BOOKINGS_PATH = '/domains/{domainId}/bookings';
-
-function compareByStart(left: Booking, right: Booking): number {
-  return compareStrings(left.startAt, right.startAt) || compareStrings(left.id, right.id);
-}
 
 function compareByTripEnd(left: Booking, right: Booking): number {
   return (

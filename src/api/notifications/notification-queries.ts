@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { compareStrings } from '../../utils/compare';
+import { compareNewestFirst } from '../../utils/compare';
 import { prefetchList, useList, type ListDefinition, type ListResult } from '../lists';
 import { buildRequest } from '../request';
 import { useDomainScope, type DomainScope } from '../scope';
@@ -9,8 +9,7 @@ function defineNotificationList(domainId: string): ListDefinition<Notification> 
   return {
     resourceType: NOTIFICATION_RESOURCE,
     request: buildRequest('get', '/domains/{domainId}/notifications', { path: { domainId } }),
-    compareRecords: (left, right) =>
-      compareStrings(right.createdAt, left.createdAt) || compareStrings(right.id, left.id),
+    compareRecords: compareNewestFirst,
   };
 }
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { compareStrings } from '../../utils/compare';
+import { compareNewestFirst, compareStrings } from '../../utils/compare';
 import { matchesSearchText } from '../../utils/text';
 import { defineCommentList, type Comment } from '../comments';
 import { prefetchList, useList, type ListDefinition, type ListResult } from '../lists';
@@ -37,10 +37,6 @@ function compareByWaitingTime(left: Process, right: Process): number {
   );
 }
 
-function compareByStartTime(left: Process, right: Process): number {
-  return compareStrings(right.createdAt, left.createdAt) || compareStrings(right.id, left.id);
-}
-
 function defineProcessList(
   { domainId, userId }: DomainScope,
   filter: ProcessFilter,
@@ -54,7 +50,7 @@ function defineProcessList(
     }),
     includesRecord: (process) =>
       matchesFilter(process, filter, userId) && matchesProcessSearch(process, searchText),
-    compareRecords: filter === 'waiting' ? compareByWaitingTime : compareByStartTime,
+    compareRecords: filter === 'waiting' ? compareByWaitingTime : compareNewestFirst,
     isSearch: searchText !== '',
   };
 }

@@ -11,3 +11,7 @@ export function getChangedFields<Values extends object>(
   }
   return changes;
 }
+
+export function hasChanges(changes: object): boolean {
+  return Object.keys(changes).length > 0;
+}

@@ -12,7 +12,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { useForm } from '../../../components/forms/useForm';
 import { useWrites } from '../../../hooks/useWrites';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { createEventFormSchema, type EventFormValues } from '../event-form';
 import { InvitationFields } from './InvitationFields';
 import { TimeFields } from './TimeFields';
@@ -37,7 +37,7 @@ export function EventForm({ initialValues, event }: EventFormProps): ReactElemen
       return submitForm(buildEventCreate(scope, input), t('calendar.toasts.created'));
     }
     const changes = getChangedFields(schema.parse(firstValues), input);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await submitForm(buildEventUpdate(scope, event, input, changes), t('calendar.toasts.saved'));
     }
   }

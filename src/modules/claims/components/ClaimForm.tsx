@@ -14,7 +14,7 @@ import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useForm } from '../../../components/forms/useForm';
 import { useWrites } from '../../../hooks/useWrites';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { createClaimFormSchema, type ClaimFormValues } from '../claim-form';
 import { ClaimFormFields } from './ClaimFormFields';
 
@@ -45,7 +45,7 @@ export function ClaimForm({ initialValues, claim, onSaved }: ClaimFormProps): Re
     );
     if (!isDraft) {
       await submitForm(buildClaimSubmit(claim, changes), message);
-    } else if (Object.keys(changes).length > 0) {
+    } else if (hasChanges(changes)) {
       await submitForm(buildClaimUpdate(claim, changes), message);
     }
   }

@@ -22,7 +22,7 @@ import type { Option } from '../../../components/sheets/OptionList';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useCurrentDomain, useDirectory } from '../../../contexts/domain';
 import { useWrites } from '../../../hooks/useWrites';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { assertNameAvailable } from '../entry-names';
 import { getRequiredTeamIds } from '../folder-tree';
 import { useTeamLookup } from '../useTeamLookup';
@@ -58,7 +58,7 @@ export function FolderForm({ parentId, folder }: FolderFormProps): ReactElement 
       );
     }
     const changes = getChangedFields(firstValues, values);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await submitForm(buildFolderUpdate(folder, changes), t('folders.toasts.saved'));
     }
   }

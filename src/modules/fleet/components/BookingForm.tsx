@@ -14,7 +14,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { useForm } from '../../../components/forms/useForm';
 import { useNow } from '../../../hooks/useNow';
 import { useWrites } from '../../../hooks/useWrites';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { suggestBookingRange } from '../schedule';
 import { useAvailability } from '../useAvailability';
 import { TimeRangeFields } from './TimeRangeFields';
@@ -43,7 +43,7 @@ export function BookingForm({ vehicle, booking }: BookingFormProps): ReactElemen
       );
     }
     const changes = getChangedFields(firstRange, range);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await submitForm(buildBookingUpdate(booking, changes), t('fleet.booking.toasts.saved'));
     }
   }

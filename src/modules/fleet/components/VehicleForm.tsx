@@ -13,7 +13,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { useForm } from '../../../components/forms/useForm';
 import { useWrites } from '../../../hooks/useWrites';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { createVehicleFormSchema, getVehicleValues, type VehicleFormValues } from '../vehicle-form';
 import { OdometerField } from './OdometerField';
 
@@ -31,7 +31,7 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
       return submitForm(buildVehicleCreate(scope, input), t('fleet.vehicle.toasts.created'));
     }
     const changes = getChangedFields(schema.parse(firstValues), input);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await submitForm(buildVehicleUpdate(vehicle, changes), t('fleet.vehicle.toasts.saved'));
     }
   }

@@ -23,7 +23,7 @@ import { useCurrentDomain } from '../../../contexts/domain';
 import { useWrites } from '../../../hooks/useWrites';
 import { formatIsoDate, parseDate } from '../../../i18n/format-dates';
 import { spacing } from '../../../theme';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { LOG_APPEARANCES } from '../fleet-appearance';
 import { describeUnlikelyReading, useReadingConfirmation } from '../odometer';
 import {
@@ -54,7 +54,7 @@ export function VehicleLogForm({ vehicle, log }: VehicleLogFormProps): ReactElem
       return submitForm(buildVehicleLogCreate(scope, vehicle, input), t('fleet.log.toasts.saved'));
     }
     const changes = getChangedFields(createLogFormSchema(firstValues).parse(firstValues), input);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await submitForm(buildVehicleLogUpdate(log, changes), t('fleet.log.toasts.saved'));
     }
   }

@@ -17,7 +17,7 @@ import { Notice } from '../../../components/Notice';
 import { PROCESS_TILES } from '../../../components/processes/process-appearance';
 import { SyncNotice } from '../../../components/sync/SyncNotice';
 import { useWrites } from '../../../hooks/useWrites';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { createTemplateFormSchema, type TemplateFormValues } from '../template-form';
 import { FieldListEditor } from './FieldListEditor';
 import { StepListEditor } from './StepListEditor';
@@ -43,7 +43,7 @@ export function TemplateForm({ initialValues, template }: TemplateFormProps): Re
       return submitForm(buildTemplateCreate(scope, input), t('processTemplates.toasts.created'));
     }
     const changes = getChangedFields(schema.parse(firstValues), input);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await submitForm(buildTemplateUpdate(template, changes), t('processTemplates.toasts.saved'));
     }
   }

@@ -8,7 +8,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { useForm } from '../../../components/forms/useForm';
 import { useWrites } from '../../../hooks/useWrites';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { createTaskFormSchema, type TaskFormValues } from '../task-form';
 import { ChecklistEditor } from './ChecklistEditor';
 import { TaskProperties } from './TaskProperties';
@@ -31,7 +31,7 @@ export function TaskForm({ initialValues, task }: TaskFormProps): ReactElement {
       return submitForm(buildTaskCreate(scope, input), t('tasks.toasts.created'));
     }
     const changes = getChangedFields(schema.parse(firstValues), input);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await submitForm(buildTaskUpdate(task, changes), t('tasks.toasts.saved'));
     }
   }

@@ -18,7 +18,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { useForm } from '../../../components/forms/useForm';
 import { MemberValueRow } from '../../../components/lists/MemberValueRow';
 import { useWrites } from '../../../hooks/useWrites';
-import { getChangedFields } from '../../../utils/changed-fields';
+import { getChangedFields, hasChanges } from '../../../utils/changed-fields';
 import { createTicketFormSchema, getTicketFormValues, type TicketFormValues } from '../ticket-form';
 import { AssigneeSheet } from './AssigneeSheet';
 
@@ -42,7 +42,7 @@ export function TicketForm({ ticket }: { ticket?: Ticket }): ReactElement {
       return submitForm(buildTicketCreate(scope, input), t('tickets.toasts.created'));
     }
     const changes = getChangedFields(schema.parse(firstValues), input);
-    if (Object.keys(changes).length > 0) {
+    if (hasChanges(changes)) {
       await submitForm(buildTicketUpdate(ticket, changes), t('tickets.toasts.saved'));
     }
   }

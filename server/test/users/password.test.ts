@@ -14,12 +14,12 @@ function changePassword(client, fields) {
   });
 }
 
-function signIn({ email }, password) {
+function postCredentials({ email }, password) {
   return createClient().post('/auth/login', { email, password });
 }
 
 async function createSecondClient(user) {
-  const { accessToken } = (await signIn(user, TEST_PASSWORD)).body;
+  const { accessToken } = (await postCredentials(user, TEST_PASSWORD)).body;
   return createClient({ accessToken });
 }
 
@@ -38,7 +38,7 @@ describe('PUT /me/password', () => {
 
     await changePassword(rootClient);
 
-    expect((await signIn(user, password)).status).toBe(status);
+    expect((await postCredentials(user, password)).status).toBe(status);
   });
 
   it("keeps the caller's session", async () => {

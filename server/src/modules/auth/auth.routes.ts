@@ -1,6 +1,6 @@
 import { addPublicRoute, type ApiRouter } from '../../http/route.js';
 import { authenticationSchema, loginSchema, refreshTokenSchema } from './auth.schemas.js';
-import { refreshSession, signIn, signOut } from './auth.service.js';
+import { refreshSession, signInUser, signOutUser } from './auth.service.js';
 
 export function addAuthRoutes(router: ApiRouter): void {
   addPublicRoute(
@@ -13,7 +13,8 @@ export function addAuthRoutes(router: ApiRouter): void {
       status: 200,
       response: authenticationSchema,
     },
-    ({ body, request, services }) => signIn(body, request.ip ?? 'unknown', services.config.jwtKey),
+    ({ body, request, services }) =>
+      signInUser(body, request.ip ?? 'unknown', services.config.jwtKey),
   );
 
   addPublicRoute(
@@ -38,6 +39,6 @@ export function addAuthRoutes(router: ApiRouter): void {
       body: refreshTokenSchema,
       status: 204,
     },
-    ({ body }) => signOut(body.refreshToken),
+    ({ body }) => signOutUser(body.refreshToken),
   );
 }

@@ -74,7 +74,7 @@ export function startSession(
   });
 }
 
-export async function signIn(
+export async function signInUser(
   input: LoginInput,
   clientAddress: string,
   jwtKey: KeyObject,
@@ -119,6 +119,6 @@ export async function refreshSession(
   return buildAuthentication(await getUser(session.userId), session, nextRefreshToken, jwtKey);
 }
 
-export async function signOut(refreshToken: string): Promise<void> {
+export async function signOutUser(refreshToken: string): Promise<void> {
   await Session.destroy({ where: buildRefreshTokenCondition(refreshToken) });
 }
